@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import {
+  mutableEntityNameSchema,
+  type MutableEntityName,
+  type Payload,
+} from './entities';
+import { counterSchema, idSchema, timestampSchema } from './primitives';
+
+export const mutationSchema = z.object({
+  id: idSchema,
+  entity: mutableEntityNameSchema,
+  entityId: idSchema,
+  op: z.enum(['upsert', 'delete']),
+  /** Only the changed properties; validated against PAYLOAD_SCHEMAS when applied. */
+  payload: z.record(z.string(), z.unknown()),
+  /** The merge timestamp; see `getMergeTimestamp`. */
+  createdAt: timestampSchema,
+  /** The row's `version` that the author edited. */
+  baseVersion: counterSchema.optional(),
+  /** The author's earlier item that this edit builds on; satisfies the version check if it made the current version. */
+  baseItemId: idSchema.optional(),
+});
+export type Mutation = z.infer<typeof mutationSchema>;
+
+export const outboxItemSchema = mutationSchema.extend({
+  attempts: counterSchema,
+});
+export type OutboxItem = z.infer<typeof outboxItemSchema>;
+
+/** A typed change to one row, before it receives an id, a timestamp and a base version. */
+export type MutationInput = {
+  [Name in MutableEntityName]: { entity: Name; entityId: string } & (
+    { op: 'upsert'; payload: Payload<Name> } | { op: 'delete' }
+  );
+}[MutableEntityName];

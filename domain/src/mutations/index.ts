@@ -1,0 +1,12 @@
+export * from './applyMutation';
+export * from './executeMutation';
+export * from './getJobNotices';
+export * from './getMergeTimestamp';
+export * from './jobProgress';
+export type {
+  Actor,
+  EntityQuery,
+  EntityStore,
+  MutationContext,
+  MutationResult,
+} from './types';
