@@ -1,3 +1,4 @@
 export * from './api';
+export * from './geometry';
 export * from './model';
 export * from './mutations';
