@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const deviceConfig = require('./scripts/eslint/deviceConfig');
 
 module.exports = [
   {
@@ -27,4 +28,5 @@ module.exports = [
       'no-void': 'off',
     },
   },
+  ...deviceConfig,
 ];
