@@ -1,0 +1,5 @@
+import type { DeviceAdapters } from '../device';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [DeviceAdaptersContext, useDeviceAdapters] =
+  createRequiredContext<DeviceAdapters>('DeviceAdaptersContext');
