@@ -2,3 +2,4 @@ export * from './api';
 export * from './geometry';
 export * from './model';
 export * from './mutations';
+export * from './tracks';

@@ -1,5 +1,13 @@
+export * from './bounds';
+export * from './compass';
+export * from './createBoxProjection';
 export * from './createLocalProjection';
+export * from './createPivotBoundary';
+export * from './formatCoordinates';
 export * from './geodesic';
+export * from './parseCoordinates';
 export type { PlanarPoint } from './planar';
+export * from './polygonInterior';
+export * from './simplify';
 export * from './units';
 export * from './validateBoundary';

@@ -41,3 +41,84 @@ export function computePlanarCentroid(
   }
   return [momentX / (3 * doubleArea), momentY / (3 * doubleArea)];
 }
+
+export function isSamePoint(first: PlanarPoint, second: PlanarPoint): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
+export function computePlanarDistance(
+  from: PlanarPoint,
+  to: PlanarPoint,
+): number {
+  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+}
+
+export function interpolatePoint(
+  start: PlanarPoint,
+  end: PlanarPoint,
+  ratio: number,
+): PlanarPoint {
+  return [
+    start[0] + ratio * (end[0] - start[0]),
+    start[1] + ratio * (end[1] - start[1]),
+  ];
+}
+
+export type Segment = readonly [start: PlanarPoint, end: PlanarPoint];
+
+export function getSegments(path: readonly PlanarPoint[]): Segment[] {
+  return path.slice(1).map((end, index) => [path[index]!, end]);
+}
+
+export function findNearestPointOnSegment(
+  point: PlanarPoint,
+  segment: Segment,
+): PlanarPoint {
+  const start = segment[0];
+  const end = segment[1];
+  const deltaX = end[0] - start[0];
+  const deltaY = end[1] - start[1];
+  const ratio =
+    ((point[0] - start[0]) * deltaX + (point[1] - start[1]) * deltaY) /
+    (deltaX * deltaX + deltaY * deltaY);
+  if (ratio >= 1) {
+    return end;
+  }
+  // ratio is NaN for a segment of zero length.
+  return ratio > 0 ? interpolatePoint(start, end, ratio) : start;
+}
+
+/** Returns the point where the segments cross in the interior of both; touching is not crossing. */
+export function findCrossing(
+  first: Segment,
+  second: Segment,
+): PlanarPoint | null {
+  const startSide = computeCrossProduct(second[0], second[1], first[0]);
+  const endSide = computeCrossProduct(second[0], second[1], first[1]);
+  return startSide * endSide < 0 &&
+    computeCrossProduct(first[0], first[1], second[0]) *
+      computeCrossProduct(first[0], first[1], second[1]) <
+      0
+    ? interpolatePoint(first[0], first[1], startSide / (startSide - endSide))
+    : null;
+}
+
+/** Even-odd test. The ring may be open or closed; a point on the ring may give either result. */
+export function isPointInRing(
+  point: PlanarPoint,
+  ring: readonly PlanarPoint[],
+): boolean {
+  let isInside = false;
+  let start = ring[ring.length - 1]!;
+  for (const end of ring) {
+    const isUpward = end[1] > point[1];
+    if (
+      start[1] > point[1] !== isUpward &&
+      computeCrossProduct(start, end, point) > 0 === isUpward
+    ) {
+      isInside = !isInside;
+    }
+    start = end;
+  }
+  return isInside;
+}

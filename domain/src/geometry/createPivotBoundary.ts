@@ -1,0 +1,40 @@
+import { range, round } from 'es-toolkit';
+import type { LonLat, Polygon } from '../model';
+import { computeDestination } from './geodesic';
+import { normalizeBearingDeg, RADIANS_PER_DEGREE } from './units';
+
+const MAX_STEP_DEG = 5;
+const COORDINATE_DECIMALS = 8;
+
+/** The arc runs clockwise from start to end, in degrees true. Equal bearings mean a full circle. */
+export interface PivotSector {
+  startBearingDeg: number;
+  endBearingDeg: number;
+}
+
+/** Returns a counterclockwise polygon with the area of the true circle or sector. */
+export function createPivotBoundary(
+  center: LonLat,
+  radiusM: number,
+  { startBearingDeg, endBearingDeg }: PivotSector = {
+    startBearingDeg: 0,
+    endBearingDeg: 0,
+  },
+): Polygon {
+  const sweepDeg = normalizeBearingDeg(endBearingDeg - startBearingDeg) || 360;
+  const stepCount = Math.ceil(sweepDeg / MAX_STEP_DEG);
+  const stepDeg = sweepDeg / stepCount;
+  const stepRad = stepDeg * RADIANS_PER_DEGREE;
+  // Vertices on the circle itself would lose 0.16 ac of a quarter-mile pivot to the chords.
+  const vertexRadiusM = radiusM * Math.sqrt(stepRad / Math.sin(stepRad));
+  const arc = range(stepCount + 1).map((index): LonLat => {
+    const [lon, lat] = computeDestination(
+      center,
+      endBearingDeg - index * stepDeg,
+      vertexRadiusM,
+    );
+    return [round(lon, COORDINATE_DECIMALS), round(lat, COORDINATE_DECIMALS)];
+  });
+  const ring = sweepDeg === 360 ? arc.slice(0, -1) : [center, ...arc];
+  return { type: 'Polygon', coordinates: [[...ring, ring[0]!]] };
+}

@@ -1,0 +1,2 @@
+export * from './trackCodec';
+export * from './trackLog';
