@@ -2,4 +2,5 @@ export * from './api';
 export * from './geometry';
 export * from './model';
 export * from './mutations';
+export * from './tiles';
 export * from './tracks';

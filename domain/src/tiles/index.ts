@@ -1,0 +1,2 @@
+export * from './tileCatalog';
+export * from './tileGrid';
