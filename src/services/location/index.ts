@@ -1,0 +1,2 @@
+export * from './LocationService';
+export * from './locationState';
