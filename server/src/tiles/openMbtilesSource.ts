@@ -52,8 +52,8 @@ export async function openMbtilesSource(path: string): Promise<TileSource> {
       )(SIZE_SAMPLE_COUNT),
       fingerprint,
       // tile_row increases northward.
-      readTile: async ({ z, x, y }) =>
-        readTileData(z, x, 2 ** z - 1 - y) ?? null,
+      readTile: async tile =>
+        readTileData(tile.z, tile.x, 2 ** tile.z - 1 - tile.y) ?? null,
       close: async () => void database.close(),
     };
   } catch (error) {

@@ -42,8 +42,8 @@ export async function openPmtilesSource(path: string): Promise<TileSource> {
         ? tileDataLength / header.numTileContents
         : undefined,
       fingerprint,
-      async readTile({ z, x, y }) {
-        const response = await archive.getZxy(z, x, y);
+      async readTile(tile) {
+        const response = await archive.getZxy(tile.z, tile.x, tile.y);
         return response ? Buffer.from(response.data) : null;
       },
       close: () => file.close(),
