@@ -1,0 +1,7 @@
+export * from './dates';
+export * from './durations';
+export * from './labels';
+export * from './numbers';
+export { toFraction } from './toFraction';
+export * from './typedNumber';
+export * from './wallClock';

@@ -1,0 +1,5 @@
+export * from './buildBoundary';
+export * from './defaults';
+export * from './inputs';
+export * from './mutations';
+export * from './rows';
