@@ -1,4 +1,5 @@
 export * from './api';
+export * from './format';
 export * from './geometry';
 export * from './model';
 export * from './mutations';

@@ -1,11 +1,12 @@
 import type Fraction from 'fraction.js';
+import { METERS_PER_MILE, METERS_PER_NAUTICAL_MILE } from '../geometry';
 import type { AmountUnit, RateUnit } from '../model';
 import { getPowerOfTen, toFraction } from './toFraction';
 
 export type Numeric = number | Fraction;
 export type DistanceUnit = 'NM' | 'mi';
 
-const MILES_PER_NM = 1852 / 1609.344;
+const MILES_PER_NM = METERS_PER_NAUTICAL_MILE / METERS_PER_MILE;
 const SIGNIFICANT_DIGITS = 3;
 
 /**
