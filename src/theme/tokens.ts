@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export const SPACING = {
+  none: 0,
   xs: 4,
   sm: 8,
   /** Between cards, and inside dense cards. */

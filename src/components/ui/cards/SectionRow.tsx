@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SIZES, SPACING, type ColorName } from '../../../theme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../layout/Stack';
+import { PressableSurface } from '../PressableSurface';
+
+const VALUE_APPEARANCE = {
+  strong: { variant: 'bodyStrong', color: 'text' },
+  large: { variant: 'heading', color: 'text' },
+  muted: { variant: 'detail', color: 'muted' },
+} as const;
+
+interface SectionRowContentProps {
+  label: string;
+  labelColor?: ColorName;
+  /** A second line under the label. */
+  detail?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** In place of an icon: a NumberBadge or a FieldThumbnail. */
+  leading?: ReactNode;
+  value?: string;
+  valueEmphasis?: keyof typeof VALUE_APPEARANCE;
+  /** A second line under the value. */
+  valueDetail?: string;
+  /** After the value, inside the pressable area: a StatusPill, an icon. */
+  badge?: ReactNode;
+}
+
+interface SectionRowProps extends SectionRowContentProps {
+  onPress?(): void;
+  /** Set to false when a press acts in place. */
+  hasChevron?: boolean;
+  /** At the right, outside the pressable area: a Button or an IconButton. */
+  trailing?: ReactNode;
+}
+
+export function SectionRow({
+  onPress,
+  hasChevron = true,
+  trailing,
+  ...contentProps
+}: SectionRowProps) {
+  const content = <SectionRowContent {...contentProps} />;
+  return (
+    <Row>
+      {onPress ? (
+        <PressableSurface
+          onPress={onPress}
+          style={[styles.main, styles.pressable]}
+        >
+          {content}
+          {hasChevron && (
+            <Icon
+              name="chevron-right"
+              color={contentProps.labelColor ?? 'muted'}
+            />
+          )}
+        </PressableSurface>
+      ) : (
+        <View accessible style={styles.main}>
+          {content}
+        </View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </Row>
+  );
+}
+
+export function SectionRowContent({
+  label,
+  labelColor,
+  detail,
+  icon,
+  iconColor = labelColor ?? 'muted',
+  leading,
+  value,
+  valueEmphasis = 'strong',
+  valueDetail,
+  badge,
+}: SectionRowContentProps) {
+  return (
+    <>
+      {icon ? <Icon name={icon} size={22} color={iconColor} /> : leading}
+      <Column isFlexible gap="none">
+        <AppText
+          variant={labelColor || leading ? 'bodyStrong' : 'body'}
+          color={labelColor}
+        >
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="detail" color="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </Column>
+      {value || valueDetail ? (
+        <View style={styles.values}>
+          <AppText {...VALUE_APPEARANCE[valueEmphasis]} align="right">
+            {value}
+          </AppText>
+          {valueDetail ? (
+            <AppText variant="caption" color="muted" align="right">
+              {valueDetail}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
+      {badge}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.sm,
+  },
+  pressable: {
+    minHeight: SIZES.largeTouchTarget,
+    marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.input,
+  },
+  values: { maxWidth: '58%' },
+  trailing: { maxWidth: '50%', paddingVertical: SPACING.xs },
+});

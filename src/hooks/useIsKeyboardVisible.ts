@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+// Android emits only the "Did" events.
+const EVENT_PHASE = Platform.OS === 'ios' ? 'Will' : 'Did';
+
+export function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(`keyboard${EVENT_PHASE}Show`, () =>
+        setIsVisible(true),
+      ),
+      Keyboard.addListener(`keyboard${EVENT_PHASE}Hide`, () =>
+        setIsVisible(false),
+      ),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isVisible;
+}
