@@ -1,0 +1,123 @@
+import { computeBounds, type Entity, type EntityName } from '@swathline/domain';
+import type { SqlValue } from '../device';
+
+export interface EntityTable<Name extends EntityName> {
+  table: string;
+  /** The column that holds `getParentId(row)`. */
+  parentColumn?: string;
+  /** The queryable columns that database/schema/entities.ts declares, in the order of `getValues`. */
+  columns: readonly string[];
+  getValues(row: Entity<Name>): SqlValue[];
+}
+
+const BOUNDS_COLUMNS = ['west', 'south', 'east', 'north'];
+
+export const ENTITY_TABLES: { [Name in EntityName]: EntityTable<Name> } = {
+  operation: { table: 'operations', columns: [], getValues: () => [] },
+  member: {
+    table: 'members',
+    columns: ['name'],
+    getValues: member => [member.name],
+  },
+  product: {
+    table: 'products',
+    columns: ['name', 'deleted'],
+    getValues: product => [product.name, Number(product.deleted)],
+  },
+  field: {
+    table: 'fields',
+    columns: ['name', 'customer', 'acres', 'deleted', ...BOUNDS_COLUMNS],
+    getValues: field => [
+      field.name,
+      field.customer,
+      field.acres,
+      Number(field.deleted),
+      ...computeBounds(field.boundary.coordinates[0] ?? [field.centroid]),
+    ],
+  },
+  hazard: {
+    table: 'hazards',
+    parentColumn: 'field_id',
+    columns: ['field_id', 'deleted', ...BOUNDS_COLUMNS],
+    getValues: hazard => [
+      hazard.fieldId,
+      Number(hazard.deleted),
+      ...computeBounds([
+        hazard.point,
+        ...(hazard.lineGeometry?.coordinates ?? []),
+      ]),
+    ],
+  },
+  obstacle: {
+    table: 'obstacles',
+    columns: ['deleted', ...BOUNDS_COLUMNS],
+    getValues: ({ deleted, point }) => [Number(deleted), ...point, ...point],
+  },
+  job: {
+    table: 'jobs',
+    columns: [
+      'date',
+      'assignee_id',
+      'sequence',
+      'status',
+      'customer',
+      'deleted',
+    ],
+    getValues: job => [
+      job.date,
+      job.assigneeId,
+      job.sequence,
+      job.status,
+      job.customer,
+      Number(job.deleted),
+    ],
+  },
+  load: {
+    table: 'loads',
+    parentColumn: 'job_id',
+    columns: ['job_id', 'field_id'],
+    getValues: load => [load.jobId, load.fieldId],
+  },
+  track: {
+    table: 'tracks',
+    parentColumn: 'job_id',
+    columns: ['job_id', 'field_id', 'created_by', 'start_at', 'end_at'],
+    getValues: track => [
+      track.jobId,
+      track.fieldId,
+      track.createdBy,
+      track.startAt,
+      track.endAt,
+    ],
+  },
+  record: {
+    table: 'records',
+    parentColumn: 'job_id',
+    columns: [
+      'job_id',
+      'field_id',
+      'completed_by',
+      'start_at',
+      'end_at',
+      'field_name',
+      'customer',
+      'acres_applied',
+    ],
+    getValues: record => [
+      record.jobId,
+      record.fieldId,
+      record.completedBy,
+      record.startAt,
+      record.endAt,
+      record.fieldName,
+      record.customer,
+      record.acresApplied,
+    ],
+  },
+  photo: {
+    table: 'photos',
+    parentColumn: 'record_id',
+    columns: ['record_id', 'deleted'],
+    getValues: photo => [photo.recordId, Number(photo.deleted)],
+  },
+};

@@ -1,0 +1,145 @@
+import type { PushMessage } from '@swathline/domain';
+import { noop } from 'es-toolkit';
+import { isApiError } from '../api/errors';
+import { getCheckpoint } from '../repositories/checkpointRepository';
+import { hasRequeuedMutations } from '../repositories/outboxRepository';
+import { CoalescingTask } from './CoalescingTask';
+import { pullChanges, pullHistoryPage } from './pullChanges';
+import type { SyncContext } from './types';
+
+const POLL_INTERVAL_MS = 10_000;
+// Bounds the delay when an event is lost although the socket is up.
+const CONNECTED_POLL_INTERVAL_MS = 120_000;
+// socket.io does not reconnect after a refused handshake or a disconnect by the server.
+const POLLS_PER_SOCKET_RESTART = 6;
+
+interface ReceiverHandlers {
+  onActivityChange(): void;
+  onPushMessage(message: PushMessage): void;
+  waitForPush(): Promise<void>;
+}
+
+/** Decides when to pull: on socket events, by polling while the socket is down, and history in between. */
+export class ChangeReceiver {
+  isSocketConnected = false;
+  hasPullFailed = false;
+  private readonly liveTask: CoalescingTask;
+  private readonly historyTask: CoalescingTask;
+  private disconnectedPollCount = 0;
+  private cancelPoll = noop;
+  private closeSocket = noop;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly sessionToken: string,
+    private readonly handlers: ReceiverHandlers,
+  ) {
+    const taskHandlers = {
+      onError: (error: unknown) => {
+        if (!isApiError(error)) {
+          context.adapters.errorLog.logError(
+            'pull failed on the device',
+            error,
+          );
+        }
+        this.hasPullFailed = true;
+        this.schedulePoll(POLL_INTERVAL_MS);
+      },
+      onRunningChange: handlers.onActivityChange,
+    };
+    this.liveTask = new CoalescingTask(() => this.pullLive(), taskHandlers);
+    this.historyTask = new CoalescingTask(
+      () => this.pullHistory(),
+      taskHandlers,
+    );
+  }
+
+  get isBusy(): boolean {
+    return this.liveTask.isRunning || this.historyTask.isRunning;
+  }
+
+  requestPull(): Promise<void> {
+    return this.liveTask.requestRun();
+  }
+
+  /** Replaces a socket that is down, which skips its reconnection delay. */
+  connectSocket(): void {
+    if (this.isSocketConnected) {
+      return;
+    }
+    this.closeSocket();
+    this.disconnectedPollCount = 0;
+    this.closeSocket = this.context.adapters.networkTransport.connectSocket(
+      this.sessionToken,
+      {
+        changed: () => void this.requestPull(),
+        pushMessage: this.handlers.onPushMessage,
+        // After a connect the pull covers missed events; after a disconnect it detects a removal.
+        connectionChanged: isConnected => {
+          this.isSocketConnected = isConnected;
+          void this.requestPull();
+        },
+      },
+    );
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    while (this.isBusy) {
+      await this.liveTask.waitUntilIdle();
+      await this.historyTask.waitUntilIdle();
+    }
+  }
+
+  /** Call after aborting the context's signal. */
+  stop(): void {
+    this.cancelPoll();
+    this.closeSocket();
+  }
+
+  private async pullLive(): Promise<void> {
+    this.cancelPoll();
+    await pullChanges(this.context);
+    this.hasPullFailed = false;
+    this.schedulePoll(
+      this.isSocketConnected ? CONNECTED_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+    );
+    if (!(await getCheckpoint(this.context.database)).isDownloadComplete) {
+      void this.historyTask.requestRun();
+    }
+  }
+
+  private async pullHistory(): Promise<void> {
+    const { database } = this.context;
+    do {
+      await this.liveTask.waitUntilIdle();
+    } while (await pullHistoryPage(this.context));
+    if (await hasRequeuedMutations(database)) {
+      await this.handlers.waitForPush();
+    }
+    if (
+      !(await getCheckpoint(database)).isDownloadComplete &&
+      !(await hasRequeuedMutations(database))
+    ) {
+      // This pull completes the download.
+      void this.requestPull();
+    }
+  }
+
+  private schedulePoll(delayMs: number): void {
+    const { adapters, signal } = this.context;
+    this.cancelPoll();
+    if (signal.aborted) {
+      return;
+    }
+    this.cancelPoll = adapters.clock.startTimer(() => {
+      if (!adapters.connectivityMonitor.isOnline()) {
+        return;
+      }
+      void this.requestPull();
+      this.disconnectedPollCount += this.isSocketConnected ? 0 : 1;
+      if (this.disconnectedPollCount >= POLLS_PER_SOCKET_RESTART) {
+        this.connectSocket();
+      }
+    }, delayMs);
+  }
+}

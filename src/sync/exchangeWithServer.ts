@@ -1,0 +1,137 @@
+import {
+  ENTITY_NAMES,
+  getWriteSequence,
+  type RowSet,
+  type SyncResponse,
+} from '@swathline/domain';
+import { hasServerErrorCode } from '../api/errors';
+import type { Transaction } from '../database/types';
+import {
+  getCheckpoint,
+  updateCheckpoint,
+  type SyncCheckpoint,
+} from '../repositories/checkpointRepository';
+import { putServerRows } from '../repositories/entityWriteRepository';
+import { listUnsentReplayGroupIds } from '../repositories/outboxRepository';
+import {
+  acknowledgeFilesOfRows,
+  requeueAcknowledgedEntries,
+} from '../repositories/outboxWriteRepository';
+import { restartDownload } from './fullDownload';
+import { getReplayGroupId, rebuildVisibleRows } from './rebuildVisibleRows';
+import type { SyncContext } from './types';
+
+interface Exchange<Response extends SyncResponse> {
+  /** The checkpoint that was current when the request's content was read. */
+  checkpoint: SyncCheckpoint;
+  sendRequest(lastWrite: string | undefined): Promise<Response>;
+  /** Runs in the transaction that stores the response's rows, before pending mutations are replayed. */
+  storeResponse(transaction: Transaction, response: Response): Promise<void>;
+  /** Groups to rebuild even when the response has none of their rows. */
+  replayGroupIds?: readonly string[];
+}
+
+async function listAffectedGroupIds(
+  transaction: Transaction,
+  rows: RowSet,
+): Promise<string[]> {
+  const unsentGroupIds = new Set(await listUnsentReplayGroupIds(transaction));
+  return unsentGroupIds.size === 0
+    ? []
+    : ENTITY_NAMES.flatMap(entity =>
+        (rows[entity] ?? []).map(row => getReplayGroupId(entity, row)),
+      ).filter(groupId => unsentGroupIds.has(groupId));
+}
+
+/** A row that reports its file as stored is an acknowledgement, so a lost response or a restore repeats no upload needlessly. */
+async function acknowledgeStoredFiles(
+  transaction: Transaction,
+  { rows, serverTime }: SyncResponse,
+): Promise<void> {
+  const ids = [
+    ...(rows.track ?? []).filter(track => track.uploaded),
+    ...(rows.photo ?? []).filter(photo => photo.remoteUrl !== null),
+  ].map(row => row.id);
+  if (ids.length > 0) {
+    await acknowledgeFilesOfRows(transaction, ids, serverTime);
+  }
+}
+
+function selectNewestWrite(stored: string | null, received: string): string {
+  return stored !== null &&
+    getWriteSequence(stored) >= getWriteSequence(received)
+    ? stored
+    : received;
+}
+
+/**
+ * Sends one pull, push or upload, and stores its response in one transaction.
+ * Resolves null when a full download began instead or meanwhile: the caller must read its state again.
+ */
+export async function exchangeWithServer<Response extends SyncResponse>(
+  { adapters, database, memberId }: SyncContext,
+  {
+    checkpoint: { generation },
+    sendRequest,
+    storeResponse,
+    replayGroupIds = [],
+  }: Exchange<Response>,
+): Promise<Response | null> {
+  const runInGeneration = <Result>(
+    work: (
+      transaction: Transaction,
+      checkpoint: SyncCheckpoint,
+    ) => Promise<Result>,
+  ) =>
+    database.runTransaction(async transaction => {
+      const checkpoint = await getCheckpoint(transaction);
+      return checkpoint.generation === generation
+        ? work(transaction, checkpoint)
+        : null;
+    });
+
+  const latest = await getCheckpoint(database);
+  if (latest.generation !== generation) {
+    return null;
+  }
+  let response: Response;
+  try {
+    response = await sendRequest(latest.lastWrite ?? undefined);
+  } catch (error) {
+    const isRestored =
+      latest.lastWrite !== null && hasServerErrorCode(error, 'server_restored');
+    const isCursorExpired =
+      latest.liveCursor !== null && hasServerErrorCode(error, 'cursor_expired');
+    if (!isRestored && !isCursorExpired) {
+      throw error;
+    }
+    return runInGeneration(async transaction => {
+      await restartDownload(transaction);
+      if (isRestored) {
+        await updateCheckpoint(transaction, { lastWrite: null });
+        await requeueAcknowledgedEntries(transaction);
+      }
+      return null;
+    });
+  }
+
+  const serverOffsetMs = response.serverTime - adapters.clock.getTimeMs();
+  return runInGeneration(async (transaction, { lastWrite }) => {
+    const affectedGroupIds = await listAffectedGroupIds(
+      transaction,
+      response.rows,
+    );
+    await putServerRows(transaction, response.rows, generation);
+    await acknowledgeStoredFiles(transaction, response);
+    await updateCheckpoint(transaction, {
+      serverOffsetMs,
+      lastWrite: selectNewestWrite(lastWrite, response.lastWrite),
+    });
+    await storeResponse(transaction, response);
+    await rebuildVisibleRows(transaction, memberId, [
+      ...affectedGroupIds,
+      ...replayGroupIds,
+    ]);
+    return response;
+  });
+}
