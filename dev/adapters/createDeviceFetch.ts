@@ -1,0 +1,47 @@
+import { delay } from 'es-toolkit';
+import type { DeviceSimulator } from '../simulator/DeviceSimulator';
+
+const SLOW_LINK_LATENCY_MS = 800;
+const SLOW_LINK_BYTES_PER_MS = 50;
+
+/** `fetch` over the device's simulated link. Airplane mode also fails the requests in flight. */
+export function createDeviceFetch(simulator: DeviceSimulator) {
+  async function transmitBody(
+    message: Request | Response,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { size } = await message.clone().blob();
+    if (simulator.getState().isSlowLink) {
+      await delay(SLOW_LINK_LATENCY_MS + size / SLOW_LINK_BYTES_PER_MS, {
+        signal,
+      });
+    }
+    signal.throwIfAborted();
+  }
+
+  return async (
+    input: URL | Request | string,
+    init?: RequestInit,
+  ): Promise<Response> => {
+    const request = new Request(input, init);
+    const link = new AbortController();
+    const signal = AbortSignal.any([request.signal, link.signal]);
+    const abortIfOffline = () => {
+      if (simulator.getState().isAirplaneMode) {
+        link.abort(new TypeError('Failed to fetch'));
+      }
+    };
+    const unsubscribe = simulator.store.subscribe(abortIfOffline);
+    abortIfOffline();
+    try {
+      await transmitBody(request, signal);
+      const response = await fetch(request, { signal, cache: 'no-store' });
+      await transmitBody(response, signal);
+      return response;
+    } catch (error) {
+      throw signal.aborted ? signal.reason : error;
+    } finally {
+      unsubscribe();
+    }
+  };
+}

@@ -1,0 +1,99 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import type { DirectoryEntry, FileStorage } from '../../src/device';
+import type { DeviceSimulator } from '../simulator/DeviceSimulator';
+import { FREE_BYTE_COUNTS } from '../simulator/deviceState';
+import { getDirectory, getFileHandle, ignoreNotFound, splitPath } from './opfs';
+
+export interface BrowserFileStorage extends FileStorage {
+  readBlob(path: string): Promise<Blob>;
+  writeBlob(path: string, blob: Blob): Promise<void>;
+}
+
+export function createFileStorage(
+  simulator: DeviceSimulator,
+): BrowserFileStorage {
+  const getFreeByteCount = () =>
+    FREE_BYTE_COUNTS[simulator.getState().diskSpace];
+
+  function resolvePath(path: string): string {
+    if (path.startsWith('/') || path.includes('://')) {
+      throw new Error(`FileStorage path must be relative, received ${path}`);
+    }
+    return `${simulator.storagePath}/files/${path}`;
+  }
+
+  const openFile = async (path: string) =>
+    (await getFileHandle(resolvePath(path))).getFile();
+  const readFile = async (path: string) =>
+    new Uint8Array(await (await openFile(path)).arrayBuffer());
+  // An OPFS File becomes unreadable once its path is written or removed, so the bytes are copied.
+  const readBlob = async (path: string) => new Blob([await readFile(path)]);
+
+  async function writeBlob(path: string, blob: Blob): Promise<void> {
+    if (blob.size > getFreeByteCount()) {
+      throw new Error(`ENOSPC: no space left on device, write ${path}`);
+    }
+    const handle = await getFileHandle(resolvePath(path), { create: true });
+    const stream = await handle.createWritable();
+    await stream.write(blob);
+    await stream.close();
+  }
+
+  async function removePath(path: string): Promise<void> {
+    const [directoryPath, name] = splitPath(resolvePath(path));
+    await ignoreNotFound(
+      getDirectory(directoryPath).then(directory =>
+        directory.removeEntry(name, { recursive: true }),
+      ),
+    );
+  }
+
+  return {
+    readFile,
+    readBlob,
+    writeBlob,
+    removePath,
+    writeFile: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
+    async copyFromUri(sourceUri, path) {
+      await writeBlob(path, await (await fetch(sourceUri)).blob());
+    },
+    // The browser build has no app package.
+    copyBundledAsset: async () => false,
+    async moveFile(sourcePath, targetPath) {
+      await writeBlob(targetPath, await readBlob(sourcePath));
+      await removePath(sourcePath);
+    },
+    getByteLength: async path =>
+      (await ignoreNotFound(openFile(path)))?.size ?? null,
+    async listDirectory(path) {
+      const directory = await ignoreNotFound(getDirectory(resolvePath(path)));
+      const entries: DirectoryEntry[] = [];
+      for await (const handle of directory?.values() ?? []) {
+        const file =
+          handle.kind === 'file'
+            ? await ignoreNotFound(handle.getFile())
+            : null;
+        entries.push({
+          name: handle.name,
+          isDirectory: handle.kind === 'directory',
+          byteLength: file?.size ?? 0,
+        });
+      }
+      return entries;
+    },
+    async computeSha256(path) {
+      const digest = await crypto.subtle.digest(
+        'SHA-256',
+        await readFile(path),
+      );
+      return bytesToHex(new Uint8Array(digest));
+    },
+    async excludeFromBackup(directoryPath) {
+      await getDirectory(resolvePath(directoryPath), { create: true });
+    },
+    getFreeByteCount: async () => getFreeByteCount(),
+    // As on a phone, a missing file yields a URI that fails to load.
+    getDisplayUri: async path =>
+      URL.createObjectURL((await ignoreNotFound(openFile(path))) ?? new Blob()),
+  };
+}

@@ -1,0 +1,10 @@
+import type { KeyValueStorage } from '../../src/device';
+
+export function createKeyValueStorage(keyPrefix: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(`${keyPrefix}/${key}`),
+    setItem: async (key, value) =>
+      localStorage.setItem(`${keyPrefix}/${key}`, value),
+    removeItem: async key => localStorage.removeItem(`${keyPrefix}/${key}`),
+  };
+}

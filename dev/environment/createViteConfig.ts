@@ -1,0 +1,49 @@
+import react from '@vitejs/plugin-react';
+import path from 'node:path';
+import type { InlineConfig } from 'vite';
+
+const DEV_DIRECTORY = path.resolve('dev');
+export const CACHE_DIRECTORY = path.resolve('.cache');
+
+// The UI libraries ship their browser builds as .web.js files.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+/** The configuration shared by the development server and the build that the browser tests load. */
+export function createViteConfig(
+  mode: 'development' | 'production',
+): InlineConfig {
+  const define = {
+    global: 'globalThis',
+    __DEV__: String(mode === 'development'),
+  };
+  return {
+    configFile: false,
+    root: DEV_DIRECTORY,
+    mode,
+    cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
+    logLevel: 'warn',
+    clearScreen: false,
+    plugins: [react()],
+    define,
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      // Scanning every app module finds a library before a screen first imports it, which would reload the page.
+      entries: [
+        'index.html',
+        '../src/**/*.{ts,tsx}',
+        '!../src/device/native/**',
+        '!../src/**/*.test.*',
+      ],
+      exclude: ['@sqlite.org/sqlite-wasm'],
+      rolldownOptions: {
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+      },
+    },
+    worker: { format: 'es' },
+    build: { chunkSizeWarningLimit: Infinity, reportCompressedSize: false },
+  };
+}
