@@ -1,10 +1,9 @@
-import { range, round } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { LonLat, Polygon } from '../model';
 import { computeDestination } from './geodesic';
-import { normalizeBearingDeg, RADIANS_PER_DEGREE } from './units';
+import { normalizeBearingDeg, RADIANS_PER_DEGREE, roundLonLat } from './units';
 
 const MAX_STEP_DEG = 5;
-const COORDINATE_DECIMALS = 8;
 
 /** The arc runs clockwise from start to end, in degrees true. Equal bearings mean a full circle. */
 export interface PivotSector {
@@ -27,14 +26,15 @@ export function createPivotBoundary(
   const stepRad = stepDeg * RADIANS_PER_DEGREE;
   // Vertices on the circle itself would lose 0.16 ac of a quarter-mile pivot to the chords.
   const vertexRadiusM = radiusM * Math.sqrt(stepRad / Math.sin(stepRad));
-  const arc = range(stepCount + 1).map((index): LonLat => {
-    const [lon, lat] = computeDestination(
-      center,
-      endBearingDeg - index * stepDeg,
-      vertexRadiusM,
-    );
-    return [round(lon, COORDINATE_DECIMALS), round(lat, COORDINATE_DECIMALS)];
-  });
+  const arc = range(stepCount + 1).map(index =>
+    roundLonLat(
+      computeDestination(
+        center,
+        endBearingDeg - index * stepDeg,
+        vertexRadiusM,
+      ),
+    ),
+  );
   const ring = sweepDeg === 360 ? arc.slice(0, -1) : [center, ...arc];
   return { type: 'Polygon', coordinates: [[...ring, ring[0]!]] };
 }

@@ -1,10 +1,13 @@
 export * from './bounds';
 export * from './compass';
+export * from './createBoundaryLocator';
 export * from './createBoxProjection';
 export * from './createLocalProjection';
 export * from './createPivotBoundary';
+export * from './findNearbyHazards';
 export * from './formatCoordinates';
 export * from './geodesic';
+export * from './isDownwindOfField';
 export * from './parseCoordinates';
 export type { PlanarPoint } from './planar';
 export * from './polygonInterior';

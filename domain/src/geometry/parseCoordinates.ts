@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import type { LonLat } from '../model';
 import { computeDistanceM } from './geodesic';
+import { isValidLonLat } from './units';
 
 const PROBLEM_MESSAGES = {
   unreadable:
@@ -166,9 +167,7 @@ export function parseCoordinates(
 ): CoordinateParseResult {
   const text = input.length > MAX_INPUT_LENGTH ? '' : normalizeText(input);
   const interpretations = findInterpretations(text);
-  const [point, alternative] = interpretations.filter(
-    ([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90,
-  );
+  const [point, alternative] = interpretations.filter(isValidLonLat);
   if (!point) {
     return createFailure(
       interpretations.length > 0 ? 'out_of_range' : 'unreadable',

@@ -42,10 +42,6 @@ export function computePlanarCentroid(
   return [momentX / (3 * doubleArea), momentY / (3 * doubleArea)];
 }
 
-export function isSamePoint(first: PlanarPoint, second: PlanarPoint): boolean {
-  return first[0] === second[0] && first[1] === second[1];
-}
-
 export function computePlanarDistance(
   from: PlanarPoint,
   to: PlanarPoint,

@@ -1,3 +1,6 @@
+import { round } from 'es-toolkit';
+import type { LonLat } from '../model';
+
 export const METERS_PER_FOOT = 0.3048;
 export const FEET_PER_MILE = 5280;
 export const METERS_PER_MILE = 1609.344;
@@ -20,4 +23,13 @@ export function normalizeBearingDeg(angleDeg: number): number {
 /** Maps a longitude, or a difference of two, to [-180, 180]. */
 export function wrapLongitude(lon: number): number {
   return Math.abs(lon) <= 180 ? lon : lon - 360 * Math.round(lon / 360);
+}
+
+export function isValidLonLat(point: LonLat): boolean {
+  return Math.abs(point[0]) <= 180 && Math.abs(point[1]) <= 90;
+}
+
+/** Rounds to 1e-8°, about 1 mm. Adding 0 turns -0, which JSON does not preserve, into 0. */
+export function roundLonLat([lon, lat]: LonLat): LonLat {
+  return [round(lon, 8) + 0, round(lat, 8) + 0];
 }

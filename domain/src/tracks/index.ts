@@ -1,2 +1,5 @@
+export * from './computeCoverage';
+export * from './LiveCoverage';
+export * from './splitTrack';
 export * from './trackCodec';
 export * from './trackLog';

@@ -1,0 +1,3 @@
+export * from './fieldFiles';
+export * from './routeFiles';
+export * from './trackFiles';
