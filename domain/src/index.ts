@@ -2,6 +2,7 @@ export * from './api';
 export * from './cockpit';
 export * from './format';
 export * from './geometry';
+export * from './handoff';
 export * from './model';
 export * from './mutations';
 export * from './route';
