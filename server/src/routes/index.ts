@@ -1,0 +1,20 @@
+import { authRoutes } from './auth';
+import { authLinkPageRoutes } from './authLinkPages';
+import { photoRoutes } from './photos';
+import { positionRoutes } from './positions';
+import { recordRoutes } from './records';
+import { syncRoutes } from './sync';
+import { systemRoutes } from './system';
+import { trackRoutes } from './tracks';
+import type { RoutePlugin } from './types';
+
+export const ROUTE_PLUGINS: readonly RoutePlugin[] = [
+  authRoutes,
+  authLinkPageRoutes,
+  photoRoutes,
+  positionRoutes,
+  recordRoutes,
+  syncRoutes,
+  systemRoutes,
+  trackRoutes,
+];

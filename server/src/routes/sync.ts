@@ -1,0 +1,45 @@
+import {
+  LIMITS,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@swathline/domain';
+import { sendJsonText } from '../http/replies';
+import { pullChanges } from '../services/pullChanges';
+import { pushMutations } from '../services/pushMutations';
+import type { RoutePlugin } from './types';
+
+/** Allows for the separators and `lastWrite` around items that total LIMITS.pushBatchBytes. */
+const PUSH_ENVELOPE_BYTES = 1024;
+
+export const syncRoutes: RoutePlugin = async (app, { context }) => {
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'Pull one page of changed rows',
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema },
+      },
+    },
+    async ({ session, query }, reply) =>
+      sendJsonText(reply, await pullChanges(context.database, session, query)),
+  );
+
+  app.post(
+    '/sync/push',
+    {
+      bodyLimit: LIMITS.pushBatchBytes + PUSH_ENVELOPE_BYTES,
+      schema: {
+        summary: 'Apply a batch of mutations',
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+      },
+    },
+    async ({ session, body }, reply) => {
+      const response = await pushMutations(context, session, body);
+      return sendJsonText(reply, JSON.stringify(response));
+    },
+  );
+};
