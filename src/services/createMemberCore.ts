@@ -14,6 +14,14 @@ import { readStoredSyncStatus, type ServerClock } from '../sync/syncStatus';
 import { createTimerScheduler } from './createTimerScheduler';
 import type { MemberService } from './memberLifecycle';
 import { getDatabaseFileName, getDownloadDirectory } from './memberPaths';
+import type { PermissionMonitor } from './permissions/PermissionMonitor';
+import type { PreferenceService } from './preferences/PreferenceService';
+
+/** Shared by every member of the device. */
+export interface DeviceServices {
+  permissionMonitor: PermissionMonitor;
+  preferences: PreferenceService;
+}
 
 export interface MemberAccount {
   memberId: string;
@@ -22,7 +30,7 @@ export interface MemberAccount {
 }
 
 /** Storage, network and sync for one member: what every feature service is built on. */
-export interface MemberCore extends MemberAccount {
+export interface MemberCore extends MemberAccount, DeviceServices {
   adapters: CoreDeviceAdapters;
   database: LocalDatabase;
   api: HttpClient;
@@ -38,6 +46,7 @@ export interface MemberCore extends MemberAccount {
 
 export interface MemberOptions {
   adapters: CoreDeviceAdapters;
+  deviceServices: DeviceServices;
   account: MemberAccount;
   onSessionRefused(code: SessionRefusalCode, token: string): void;
 }
@@ -85,6 +94,7 @@ export async function createMemberCore({
   return {
     core: {
       ...account,
+      ...options.deviceServices,
       adapters,
       database,
       api,

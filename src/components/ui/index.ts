@@ -17,6 +17,8 @@ export * from './feedback/LoadingState';
 export * from './feedback/NoticeBanner';
 export * from './feedback/QueryView';
 export * from './feedback/RenderErrorBoundary';
+export * from './feedback/SplashView';
+export * from './forms/DraftStatusLabel';
 export * from './forms/FormControlProps';
 export * from './forms/FormDateTimeInput';
 export * from './forms/FormNumberInput';

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { SessionRefusalCode } from '../../api/httpClient';
 import type { CoreDeviceAdapters } from '../../device';
 import { storeIdentity } from '../../sync/storeIdentity';
-import type { MemberAccount } from '../createMemberCore';
+import type { DeviceServices, MemberAccount } from '../createMemberCore';
 import {
   createMemberServices,
   type MemberServices,
@@ -39,7 +39,10 @@ export class SessionManager {
   private memberServices: MemberServices | null = null;
   private lastTransition: Promise<void> = Promise.resolve();
 
-  constructor(private readonly adapters: CoreDeviceAdapters) {
+  constructor(
+    private readonly adapters: CoreDeviceAdapters,
+    private readonly deviceServices: DeviceServices,
+  ) {
     this.tokenRevoker = new TokenRevoker(adapters);
   }
 
@@ -116,6 +119,7 @@ export class SessionManager {
   private openMember(account: MemberAccount): Promise<MemberServices> {
     return createMemberServices({
       adapters: this.adapters,
+      deviceServices: this.deviceServices,
       account,
       onSessionRefused: (code, token) => this.handleRefusal(code, token),
     });

@@ -5,8 +5,8 @@ import { SIZES, SPACING } from '../../../theme';
 import { NoticeBanner, type NoticeBannerProps } from '../feedback/NoticeBanner';
 import { EntranceView } from './EntranceView';
 
-/** Clears a title bar at the top, and a footer or the tab bar at the bottom. */
-const EDGE_OFFSETS = { top: 76, bottom: 88 };
+/** The bottom offset clears a footer or the tab bar. */
+const EDGE_OFFSETS = { top: SPACING.xs, bottom: 88 };
 
 interface TransientBannerProps extends NoticeBannerProps {
   edge: keyof typeof EDGE_OFFSETS;

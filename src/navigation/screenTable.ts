@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { MemberStackParams, TabParams } from './routeParams';
+import type { MemberScreenProps, TabScreenProps } from './useAppNavigation';
+
+/** TAB_ICONS sets the order of the tabs. */
+export const TAB_SCREENS: {
+  [Name in keyof TabParams]?: ComponentType<TabScreenProps<Name>>;
+} = {
+  Settings: SettingsScreen,
+};
+
+export const STACK_SCREENS: {
+  [Name in keyof MemberStackParams]?: ComponentType<MemberScreenProps<Name>>;
+} = {};
+
+/** Drawn in this order above every signed-in screen. A bar renders null while it has nothing to show. */
+export const APP_BARS: Record<string, ComponentType> = {
+  ConnectivityBanner,
+};
