@@ -1,4 +1,6 @@
 export * from './buildBoundary';
+export * from './buildJobScenario';
+export * from './createMemoryStore';
 export * from './defaults';
 export * from './inputs';
 export * from './mutations';

@@ -1,9 +1,11 @@
 import {
+  createMixRecipe,
   EMPTY_JOB_PLAN,
   type FieldInput,
   type HazardInput,
   type JobPlan,
   type MixLine,
+  type MixRecipe,
   type MixSnapshot,
   type Product,
   type ProductInput,
@@ -99,7 +101,7 @@ export function buildMixSnapshot(
     amount: 100,
     unit: 'gal',
     rigId: 'N000AG',
-    recipe: { carrierGalPerAc: 2, carrierBasis: 'water', lines: [] },
+    recipe: buildMixRecipe([]),
     ...overrides,
   };
 }
@@ -159,4 +161,13 @@ export function buildRecordContent(
     notes: '',
     ...overrides,
   };
+}
+
+/** Water at 2 gal/ac, with each of `products` at its default rate. */
+export function buildMixRecipe(
+  products: readonly Product[],
+  overrides: Partial<MixRecipe> = {},
+): MixRecipe {
+  const mix = products.map(product => buildMixLine(product));
+  return { ...createMixRecipe(buildJobPlan({ mix }), products), ...overrides };
 }

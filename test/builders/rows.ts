@@ -10,6 +10,7 @@ import {
   type Obstacle,
   type Operation,
   type Photo,
+  type PlannedLoad,
   type Product,
   type Track,
   type VersionedRow,
@@ -219,4 +220,14 @@ export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
     deleted: false,
     ...overrides,
   };
+}
+
+/** The row that marking `load` as mixed stores. */
+export function buildMarkedLoad({
+  jobId,
+  fieldId,
+  index,
+  mixSnapshot,
+}: PlannedLoad): Load {
+  return buildLoad({ jobId, fieldId, index, mixSnapshot });
 }

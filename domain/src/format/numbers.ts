@@ -52,12 +52,12 @@ export function formatAcres(acres: Numeric): string {
   return `${formatNumber(acres, 2)} ac`;
 }
 
-/** "12 fl oz/ac", "2.875 gal/ac", "0.25% v/v". A typed rate (a number) keeps up to 6 decimals, a computed one 3. */
+/** "12 fl oz/ac", "0.25% v/v". A rate of up to 6 decimals is shown exactly, a longer one to 3. */
 export function formatRate(rate: Numeric, rateUnit: RateUnit): string {
-  const decimals = getSignificantDecimals(
-    rate,
-    typeof rate === 'number' ? 6 : 3,
-  );
+  const exactRate = toFraction(rate);
+  const decimals = exactRate.round(6).equals(exactRate)
+    ? 6
+    : getSignificantDecimals(rate, 3);
   const separator = rateUnit === '% v/v' ? '' : ' ';
   return `${formatNumber(rate, decimals, 0)}${separator}${rateUnit}`;
 }

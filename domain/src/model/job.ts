@@ -125,7 +125,9 @@ export const jobPayloadSchema = z.union([
   z.strictObject({ seenNoticeVersion: counterSchema }),
   jobPlanSchema
     .extend({ status: jobStatusSchema.extract(['draft', 'sent']) })
-    .partial(),
+    .partial()
+    // Strict like the other branches, or a malformed action would parse as an empty plan edit.
+    .strict(),
 ]);
 
 export function isJobOpen(job: Pick<Job, 'status' | 'deleted'>): boolean {

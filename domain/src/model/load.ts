@@ -36,10 +36,14 @@ export const mixRecipeSchema = jobPlanSchema
 export type MixRecipe = z.infer<typeof mixRecipeSchema>;
 export type MixRecipeLine = MixRecipe['lines'][number];
 
+const fractionSchema = z.string().regex(/^\d{1,200}(\/[1-9]\d{0,199})?$/);
+
 /** The contents of a marked load, fixed against later edits of the job and its products. */
 export const mixSnapshotSchema = z.object({
   /** Exact fraction, "N" or "N/D", so that the remaining acres re-plan without rounding error. */
-  acres: z.string().regex(/^\d{1,200}(\/[1-9]\d{0,199})?$/),
+  acres: fractionSchema,
+  /** The acres already recorded without a marked load when this load was planned; it covers acres beyond them. */
+  unmarkedAcres: fractionSchema.optional(),
   amount: quantitySchema,
   unit: amountUnitSchema,
   rigId: shortTextSchema,

@@ -22,7 +22,8 @@ export const productTotalSchema = productInputSchema
   .omit({ form: true, density: true })
   .extend({
     productId: idSchema,
-    amount: quantitySchema,
+    /** null when a missing density leaves it unknown. */
+    amount: quantitySchema.nullable(),
     unit: amountUnitSchema,
   });
 export type ProductTotal = z.infer<typeof productTotalSchema>;

@@ -1,6 +1,6 @@
 import type { ApplicationRecord, Job, JobStatus, Track } from '../model';
 
-type JobAssignment = Pick<Job, 'assigneeHistory'>;
+export type JobAssignment = Pick<Job, 'assigneeHistory'>;
 
 /** The records and tracks whose `jobId` is the job's. */
 export interface JobWork {
@@ -64,7 +64,8 @@ export function deriveJobStatus(
           track.source === 'phone' &&
           !track.isMistake,
       )
-      .map(track => track.startAt),
+      // startAt is on the device's clock, whereas a work action carries a merge timestamp.
+      .map(track => track.propertyTimestamps.jobId ?? track.startAt),
     ...records
       .filter(record => record.completedBy === job.assigneeId)
       .map(record => record.createdAt),

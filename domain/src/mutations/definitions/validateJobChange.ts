@@ -1,4 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { RefusalError } from '../../api';
+import { computeLoadPlan, LOAD_PLAN_PROPERTIES } from '../../loads';
 import { isJobOpen, type Job } from '../../model';
 import type { Change } from '../types';
 
@@ -62,6 +64,34 @@ function validatePlan(
   }
 }
 
+/** Skipped for an edit that leaves the loads alone, so a later change of a field or product cannot block it. */
+function validateLoads(
+  job: Job,
+  { current, relatedEntities }: Change<'job'>,
+): void {
+  if (
+    job.sentAt === current?.sentAt &&
+    LOAD_PLAN_PROPERTIES.every(property =>
+      isEqual(job[property], current[property]),
+    )
+  ) {
+    return;
+  }
+  const { problem } = computeLoadPlan({
+    job,
+    fields: relatedEntities.field ?? [],
+    products: relatedEntities.product ?? [],
+    loads: relatedEntities.load,
+    records: relatedEntities.record,
+  });
+  if (problem === 'mixExceedsTotal') {
+    throw new RefusalError('mix_exceeds_total');
+  }
+  if (problem === 'tooManyLoads') {
+    throw new RefusalError('too_many_loads');
+  }
+}
+
 export function validateJobChange(job: Job, change: Change<'job'>): void {
   const { current } = change;
   const isPlanChange = job.version !== current?.version;
@@ -75,14 +105,17 @@ export function validateJobChange(job: Job, change: Change<'job'>): void {
     }
     return;
   }
+  // Reordering a day also renumbers the jobs that have closed in the meantime.
+  const isReorder = isEqual(Object.keys(change.payload), ['sequence']);
   if (
     current &&
     !isJobOpen({ status: current.status, deleted: false }) &&
-    (isPlanChange || isNewCancel)
+    ((isPlanChange && !isReorder) || isNewCancel)
   ) {
     throw new RefusalError('job_closed');
   }
   if (isPlanChange) {
     validatePlan(job, change);
+    validateLoads(job, change);
   }
 }
