@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { attempt, memoize } from 'es-toolkit';
 
 /** What a calendar and a clock show in one time zone. */
 export interface WallClock {
@@ -25,6 +25,11 @@ const getWallClockFormatter = memoize(
       hour12: false,
     }),
 );
+
+export function isValidTimeZone(timeZone: string): boolean {
+  const [error] = attempt(() => getWallClockFormatter(timeZone));
+  return error === null;
+}
 
 /** The wall-clock time of `timestamp`, truncated to the minute, as if it were UTC. */
 function getWallClockMs(timestamp: number, timeZone: string): number {

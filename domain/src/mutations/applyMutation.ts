@@ -37,7 +37,14 @@ function parsePayload(mutation: Pick<Mutation, 'entity' | 'op' | 'payload'>) {
   );
 }
 
-function createPayloadRefusal({ issues: [issue] }: z.ZodError): RefusalError {
+function createPayloadRefusal({
+  issues: [firstIssue],
+}: z.ZodError): RefusalError {
+  // The last branch of jobPayloadSchema is the plan edit, the only one with values that users enter.
+  const issue =
+    firstIssue?.code === 'invalid_union'
+      ? firstIssue.errors.at(-1)?.[0]
+      : firstIssue;
   return new RefusalError(
     'invalid_payload',
     issue?.path.length
@@ -57,6 +64,14 @@ function createChange(
   const payload = parsePayload(mutation);
   if (!payload.success) {
     throw createPayloadRefusal(payload.error);
+  }
+  // Merged over the defaults, an edit of a missing row could otherwise create a blank one.
+  if (
+    !current &&
+    (mutation.baseVersion || mutation.baseItemId) &&
+    getDefinition(mutation).isVersioned?.(payload.data)
+  ) {
+    throw new RefusalError('entity_missing');
   }
   return { ...context, mutation, current, payload: payload.data };
 }

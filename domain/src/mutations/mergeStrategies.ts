@@ -5,6 +5,9 @@ import type {
 } from '../model';
 import type { Change } from './types';
 
+/** Far below the bound of `counterSchema`, so no `baseVersion` can leave a row without a next version. */
+const MAX_RESTORED_VERSION = 1_000_000;
+
 type ChangeOf<Row> = Pick<Change<MutableEntityName>, 'mutation' | 'actor'> & {
   current: Row | undefined;
 };
@@ -30,7 +33,11 @@ export function getVersionedProperties(
   return {
     ...getSyncedProperties(change),
     // baseVersion exceeds the stored version only after a server restore.
-    version: Math.max(current?.version ?? 0, mutation.baseVersion ?? 0) + 1,
+    version:
+      Math.max(
+        current?.version ?? 0,
+        Math.min(mutation.baseVersion ?? 0, MAX_RESTORED_VERSION),
+      ) + 1,
     versionItemId: mutation.id,
     createdBy: current ? current.createdBy : actor.id,
     deleted: mutation.op === 'delete',

@@ -49,16 +49,20 @@ export const loadDefinition: EntityDefinition<'load'> = {
         current?.propertyTimestamps ?? {},
       ),
     };
-    const mixSnapshot = load.mixSnapshot ?? payload.mixSnapshot;
+    // An undo that is older than the current mark clears load.mixSnapshot without clearing the status.
+    const mixSnapshot =
+      load.status === 'planned'
+        ? null
+        : (load.mixSnapshot ?? current?.mixSnapshot ?? payload.mixSnapshot);
     return {
       ...load,
       ...getSyncedProperties(change),
       jobId: payload.jobId,
       fieldId: payload.fieldId,
       index: payload.index,
-      amount: mixSnapshot.amount,
-      unit: mixSnapshot.unit,
-      mixSnapshot: load.status === 'planned' ? null : mixSnapshot,
+      amount: mixSnapshot?.amount ?? 0,
+      unit: mixSnapshot?.unit ?? 'gal',
+      mixSnapshot,
       loaderId: (load.deliveredMark ?? load.mixedMark)?.memberId ?? null,
     };
   },

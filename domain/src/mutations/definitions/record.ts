@@ -1,5 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
 import { RefusalError } from '../../api';
+import { isValidTimeZone } from '../../format';
 import {
   isDispatcher,
   recordContentSchema,
@@ -126,7 +127,14 @@ export const recordDefinition: EntityDefinition<'record'> = {
       ? reviseRecord(change.current, change)
       : createRecord(change),
   // Only the payload is checked: two valid amendments must merge in either order.
-  validate(_record, { payload: { startAt, endAt, windMph, windDir } }) {
+  validate(
+    _record,
+    { payload: { startAt, endAt, windMph, windDir, timezone } },
+  ) {
+    // Every screen, report and export formats the record's times in this zone.
+    if (timezone !== undefined && !isValidTimeZone(timezone)) {
+      throw new RefusalError('invalid_payload', 'The time zone is not known.');
+    }
     if (startAt !== undefined && endAt !== undefined && endAt < startAt) {
       throw new RefusalError(
         'invalid_payload',

@@ -30,7 +30,8 @@ export const trackDefinition: EntityDefinition<'track'> = {
       source: 'phone',
       fileName: '',
       uploaded: false,
-      propertyTimestamps: {},
+      // jobId never changes, so its timestamp remains the merge timestamp of the implied Start.
+      propertyTimestamps: { jobId: mutation.createdAt },
     };
   },
 };
