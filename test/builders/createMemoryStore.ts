@@ -24,7 +24,7 @@ function matchesQuery(row: Entity, query: EntityQuery): boolean {
 
 /** One operation's rows in memory, for tests of the mutation rules. */
 export function createMemoryStore(initialRows: RowSet) {
-  const rowSet = { ...initialRows };
+  const rowSet: RowSet = { ...initialRows };
   const getRows = <Name extends EntityName>(entity: Name): Entity<Name>[] =>
     rowSet[entity] ?? [];
   const store: EntityStore = {

@@ -80,8 +80,8 @@ function mergeChange(change: Change<MutableEntityName>): MutableRow {
   const schema: z.ZodType<MutableRow> = ENTITY_SCHEMAS[change.mutation.entity];
   const row = schema.safeParse(getDefinition(change.mutation).merge(change));
   if (!row.success) {
-    // The payload is valid, so without a current row it is an edit of a row that does not exist.
-    throw change.current
+    // A payload that names its job is a creation; any other is an edit of a row that does not exist.
+    throw change.current || 'jobId' in change.payload
       ? createPayloadRefusal(row.error)
       : new RefusalError('entity_missing');
   }

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import Fraction from 'fraction.js';
 import { toFraction, type Numeric } from '../format';
 import type { MixRecipe, MixRecipeLine } from '../model';
@@ -68,12 +69,18 @@ export function scaleMixAmounts(
   perAcre: MixAmounts,
   acres: Fraction,
 ): MixAmounts {
-  return {
-    acres,
-    products: perAcre.products.map(({ line, amount }) => ({
+  const getProducts = once(() =>
+    perAcre.products.map(({ line, amount }) => ({
       line,
       amount: scaleAmount(amount, acres),
     })),
+  );
+  return {
+    acres,
+    // Lazy, because a plan of 200 fields shows the products of only a few.
+    get products() {
+      return getProducts();
+    },
     water: scaleAmount(perAcre.water, acres),
     total: scaleAmount(perAcre.total, acres),
     exceedsTotal: perAcre.exceedsTotal,

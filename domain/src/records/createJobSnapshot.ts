@@ -1,44 +1,43 @@
-import { pick, uniqBy } from 'es-toolkit';
-import type { Field, Hazard, Job, Member, MixRecipe } from '../model';
+import { uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  fieldSchema,
+  hazardInputSchema,
+  idSchema,
+  jobPlanSchema,
+  mixRecipeSchema,
+  nameSchema,
+  type Field,
+  type Hazard,
+  type Job,
+  type Member,
+} from '../model';
 import { createMixRecipe, type RecipeProduct } from '../quantities';
 
-const JOB_PROPERTIES = [
-  'date',
-  'assigneeId',
-  'capacity',
-  'capacityUnit',
-  'combinesFields',
-  'customer',
-  'customerAddress',
-  'crop',
-  'targetPest',
-  'notes',
-] as const;
-const HAZARD_PROPERTIES = [
-  'id',
-  'type',
-  'point',
-  'note',
-  'heightFt',
-  'lineGeometry',
-] as const;
-
 /** A job as a member saw it, with the names and values of the rows that it refers to. Plain JSON. */
-export interface JobSnapshot extends Pick<
-  Job,
-  (typeof JOB_PROPERTIES)[number]
-> {
-  isCancelled: boolean;
-  assigneeName: string | null;
-  recipe: MixRecipe;
-  /** `shape` stands in for the boundary; it is null for a field that was not downloaded. */
-  fields: {
-    id: string;
-    name: string;
-    shape: Pick<Field, 'acres' | 'centroid'> | null;
-  }[];
-  hazards: Pick<Hazard, (typeof HAZARD_PROPERTIES)[number]>[];
-}
+export const jobSnapshotSchema = jobPlanSchema
+  .omit({
+    sequence: true,
+    fieldIds: true,
+    mix: true,
+    carrierGalPerAc: true,
+    carrierBasis: true,
+  })
+  .extend({
+    isCancelled: z.boolean(),
+    assigneeName: nameSchema.nullable(),
+    recipe: mixRecipeSchema,
+    fields: z.array(
+      fieldSchema.pick({ id: true, name: true }).extend({
+        /** Stands in for the boundary; null for a field that was not downloaded. */
+        shape: fieldSchema.pick({ acres: true, centroid: true }).nullable(),
+      }),
+    ),
+    hazards: z.array(
+      hazardInputSchema.omit({ fieldId: true }).extend({ id: idSchema }),
+    ),
+  });
+export type JobSnapshot = z.infer<typeof jobSnapshotSchema>;
 
 export interface JobSnapshotInput {
   job: Job;
@@ -58,19 +57,18 @@ export function createJobSnapshot({
   products,
   hazards,
 }: JobSnapshotInput): JobSnapshot {
-  return {
-    ...pick(job, JOB_PROPERTIES),
+  // Parsing strips the properties that the schema does not list.
+  return jobSnapshotSchema.parse({
+    ...job,
     isCancelled: job.status === 'cancelled',
     assigneeName: assignee?.name ?? null,
     recipe: createMixRecipe(job, products),
     fields: job.fieldIds.map(id => {
       const field = fields.find(candidate => candidate.id === id);
-      return field
-        ? { id, name: field.name, shape: pick(field, ['acres', 'centroid']) }
-        : { id, name: 'Unknown field', shape: null };
+      return { id, name: field?.name ?? 'Unknown field', shape: field ?? null };
     }),
-    hazards: uniqBy(hazards, hazard => hazard.id)
-      .filter(hazard => !hazard.deleted)
-      .map(hazard => pick(hazard, HAZARD_PROPERTIES)),
-  };
+    hazards: uniqBy(hazards, hazard => hazard.id).filter(
+      hazard => !hazard.deleted,
+    ),
+  } satisfies JobSnapshot);
 }

@@ -101,6 +101,7 @@ describe('a new record', () => {
     { endAt: CONTENT.startAt - 1 },
     { windDir: null },
     { rigId: ' ' },
+    { licenceNo: undefined },
     { acresApplied: 0 },
     { timezone: 'Central' },
     { photoIds: Array(11).fill(otherId) },
