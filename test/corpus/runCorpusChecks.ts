@@ -2,12 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
 import { checkGeodesyFile } from './checkGeodesyFile';
+import { checkTileFile } from './checkTileFile';
 import type { CorpusCheck } from './types';
 
 /** Keyed by the corpus subdirectory that holds files of that kind. */
 const CHECKS_BY_KIND: Record<string, CorpusCheck> = {
   geodesy: checkGeodesyFile,
+  tiles: checkTileFile,
 };
+
+/** Holds its own reference values, so the manifest does not list it. */
+const GEODESY_ENTRY = { file: 'geodesy/vectors.json' };
 
 const manifestSchema = z.array(z.looseObject({ file: z.string() }));
 
@@ -19,7 +24,7 @@ async function runCorpusChecks(
     JSON.parse(await readFile(resolve(directory, 'manifest.json'), 'utf8')),
   );
   const counts = { passed: 0, failed: 0, skipped: 0 };
-  for (const entry of manifest.filter(({ file }) =>
+  for (const entry of [...manifest, GEODESY_ENTRY].filter(({ file }) =>
     file.includes(pathFilter),
   )) {
     const reportResult = (result: keyof typeof counts, detail: unknown) => {

@@ -22,6 +22,8 @@ export const ERROR_CATALOGUE = {
   ],
   forbidden: [403, 'Your role does not allow this change.'],
   not_found: [404, 'The server does not have that item.'],
+  tile_missing: [404, 'The map does not cover that spot.'],
+  tile_catalog_changed: [409, 'That map or edition is not on the server.'],
   server_restored: [409, 'The server was restored from a backup.'],
   cursor_expired: [409, 'Your data must be downloaded again.'],
   link_expired: [

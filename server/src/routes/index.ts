@@ -5,6 +5,7 @@ import { positionRoutes } from './positions';
 import { recordRoutes } from './records';
 import { syncRoutes } from './sync';
 import { systemRoutes } from './system';
+import { tileRoutes } from './tiles';
 import { trackRoutes } from './tracks';
 import type { RoutePlugin } from './types';
 
@@ -16,5 +17,6 @@ export const ROUTE_PLUGINS: readonly RoutePlugin[] = [
   recordRoutes,
   syncRoutes,
   systemRoutes,
+  tileRoutes,
   trackRoutes,
 ];

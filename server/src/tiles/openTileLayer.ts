@@ -22,7 +22,7 @@ const LAYER_DEFAULTS = {
 } as const satisfies Record<TileLayerName, Partial<TileLayerInfo>>;
 
 export interface TileImage {
-  bytes: Buffer;
+  content: Buffer;
   contentType: string;
 }
 
@@ -95,7 +95,7 @@ export async function openTileLayer(
     attribution:
       settings.attribution ?? convertHtmlToText(source.attributionHtml),
     edition: createHash('sha256')
-      .update(JSON.stringify([source.fingerprint, editionLabel]))
+      .update(JSON.stringify([layerName, source.fingerprint, editionLabel]))
       .digest('hex')
       .slice(0, 12),
     editionLabel,
@@ -109,7 +109,12 @@ export async function openTileLayer(
       const bytes = isTileCovered(info, tile)
         ? await source.readTile(tile)
         : null;
-      return bytes && { bytes, contentType: await getTileContentType(bytes) };
+      return (
+        bytes && {
+          content: bytes,
+          contentType: await getTileContentType(bytes),
+        }
+      );
     },
     close: source.close,
   };
