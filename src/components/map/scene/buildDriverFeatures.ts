@@ -1,0 +1,41 @@
+import { formatTimeAgo, type PositionPing } from '@swathline/domain';
+import { createMarker, type MapFeatures } from './mapFeatures';
+
+const STALE_POSITION_AGE_MS = 5 * 60_000;
+const MAX_NAME_LENGTH = 18;
+
+export interface MapDriver {
+  name: string;
+  position: PositionPing;
+}
+
+function shortenName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
+    : name;
+}
+
+/** `serverTimeMs` is the current time on the server's clock. */
+export function buildDriverFeatures(
+  drivers: readonly MapDriver[],
+  serverTimeMs: number,
+): MapFeatures {
+  const markers = drivers.map(({ name, position }) => {
+    const age = formatTimeAgo(position.at, serverTimeMs);
+    const isStale = serverTimeMs - position.at > STALE_POSITION_AGE_MS;
+    return createMarker(
+      { kind: 'driver', id: position.memberId },
+      [position.lon, position.lat],
+      {
+        shape: 'badge',
+        tone: isStale ? 'neutral' : 'info',
+        diameterPx: 28,
+        icon: 'truck',
+        caption: `${shortenName(name)} · ${age}`,
+      },
+      `${name}, ${isStale ? 'last seen ' : ''}${age}`,
+    );
+  });
+  return { markers };
+}

@@ -1,0 +1,11 @@
+import { TILE_LAYER_NAMES, type TileLayerName } from '@swathline/domain';
+
+export const TILE_LAYER_LABELS: Record<TileLayerName, string> = {
+  satellite: 'Satellite',
+  sectional: 'Sectional',
+};
+
+export const TILE_LAYER_OPTIONS = TILE_LAYER_NAMES.map(value => ({
+  value,
+  label: TILE_LAYER_LABELS[value],
+}));
