@@ -55,6 +55,7 @@ function serializeConnection(
 export async function openLocalDatabase(
   adapters: DatabaseAdapters,
   fileName: string,
+  migrations = MIGRATIONS,
 ): Promise<LocalDatabase> {
   const database = serializeConnection(
     await adapters.openSqlDatabase(fileName),
@@ -63,7 +64,7 @@ export async function openLocalDatabase(
   try {
     await database.execute('PRAGMA journal_mode = WAL');
     await database.execute('PRAGMA synchronous = FULL');
-    await runMigrations(database, MIGRATIONS);
+    await runMigrations(database, migrations);
     return database;
   } catch (error) {
     await database.close();

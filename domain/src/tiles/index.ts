@@ -1,2 +1,4 @@
+export * from './offlineArea';
+export * from './planRouteTiles';
 export * from './tileCatalog';
 export * from './tileGrid';

@@ -34,13 +34,6 @@ export const tileCatalogSchema = z.record(
 );
 export type TileCatalog = z.infer<typeof tileCatalogSchema>;
 
-/** Response headers of GET /tiles/:layer/:z/:x/:y. */
-export const TILE_HEADERS = {
-  /** Sent with status 200 and with 204, which means that the layer has no such tile. */
-  edition: 'x-tile-edition',
-  sha256: 'x-tile-sha256',
-} as const;
-
 export const TILE_BUNDLE_MANIFEST_NAME = 'manifest.json';
 
 /** Lists the tiles shipped in the app package. */
