@@ -1,0 +1,6 @@
+export { ProcessKilledError } from './AppProcess';
+export * from './createHttpEndpoint';
+export * from './createTestDevice';
+export * from './faults';
+export * from './ScriptedClock';
+export * from './serverEndpoint';
