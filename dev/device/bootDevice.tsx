@@ -1,5 +1,7 @@
+import type { SessionResponse } from '@swathline/domain';
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
+import { createAppServices } from '../../src/services/createAppServices';
 import { createBrowserAdapters } from '../adapters/createBrowserAdapters';
 import { MapRegistry } from '../adapters/map/MapRegistry';
 import {
@@ -9,7 +11,6 @@ import {
 import { DeviceSimulator } from '../simulator/DeviceSimulator';
 import { startGpsReceiver } from '../simulator/startGpsReceiver';
 import './device.css';
-import type { DeviceControls } from './DeviceControls';
 import { HomeScreen } from './HomeScreen';
 
 const LOCK_NOTICE_DELAY_MS = 2000;
@@ -49,7 +50,11 @@ export async function bootDevice(
     startGpsReceiver(simulator),
     mapRegistry,
   );
-  const storeSession: DeviceControls['storeSession'] = async () => {};
+  async function storeSession(session: SessionResponse): Promise<void> {
+    const { sessionManager } = createAppServices(deviceAdapters);
+    await sessionManager.beginSession(session);
+    await sessionManager.stop();
+  }
 
   const memberKey = new URLSearchParams(location.search).get('member');
   if (memberKey !== null) {

@@ -31,6 +31,7 @@ function findCrossings(ring: PlanarPoint[], eastM: number): number[] {
 export function planSprayTrip(
   outerRing: LonLat[],
   { speedMph, swathWidthFt, turnLengthM }: SprayProfile,
+  maxPassCount = Infinity,
 ): Trip {
   const projection = createLocalProjection(outerRing[0]!);
   const ring = outerRing.map(projection.project);
@@ -40,24 +41,26 @@ export function planSprayTrip(
   const widthM = Math.max(...eastings) - westM;
   const passCount = Math.ceil(widthM / swathM);
 
-  const waypoints = range(passCount).flatMap((index): PlanarPoint[] => {
-    const eastM = westM + ((index + 0.5) * widthM) / passCount;
-    const direction = index % 2 === 0 ? 1 : -1;
-    const crossings = findCrossings(ring, eastM).sort(
-      (first, second) => (first - second) * direction,
-    );
-    const turnM = direction * turnLengthM;
-    const exitM = crossings.at(-1)!;
-    return [
-      [eastM, crossings[0]! - 0.3 * turnM],
-      [eastM, exitM + 0.3 * turnM],
-      [eastM - 0.2 * turnLengthM, exitM + 0.7 * turnM],
-      [eastM - 0.1 * turnLengthM, exitM + turnM],
-      [eastM + 0.15 * turnLengthM, exitM + turnM],
-      [eastM + 0.25 * turnLengthM, exitM + 0.7 * turnM],
-      [eastM + widthM / passCount, exitM + 0.3 * turnM],
-    ];
-  });
+  const waypoints = range(Math.min(passCount, maxPassCount)).flatMap(
+    (index): PlanarPoint[] => {
+      const eastM = westM + ((index + 0.5) * widthM) / passCount;
+      const direction = index % 2 === 0 ? 1 : -1;
+      const crossings = findCrossings(ring, eastM).sort(
+        (first, second) => (first - second) * direction,
+      );
+      const turnM = direction * turnLengthM;
+      const exitM = crossings.at(-1)!;
+      return [
+        [eastM, crossings[0]! - 0.3 * turnM],
+        [eastM, exitM + 0.3 * turnM],
+        [eastM - 0.2 * turnLengthM, exitM + 0.7 * turnM],
+        [eastM - 0.1 * turnLengthM, exitM + turnM],
+        [eastM + 0.15 * turnLengthM, exitM + turnM],
+        [eastM + 0.25 * turnLengthM, exitM + 0.7 * turnM],
+        [eastM + widthM / passCount, exitM + 0.3 * turnM],
+      ];
+    },
+  );
   return {
     waypoints: waypoints.map(projection.unproject),
     speedMps: speedMph * MPS_PER_MPH,

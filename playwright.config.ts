@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/e2e/support/findChromium';
+import { VIEWPORTS } from './test/e2e/support/viewports';
+
+export default defineConfig({
+  testDir: 'test',
+  globalSetup: './test/e2e/support/buildHarness.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ],
+    },
+  },
+  projects: [
+    {
+      name: 'phone',
+      testMatch: '{acceptance,e2e}/*.spec.ts',
+      use: { viewport: VIEWPORTS.phone },
+    },
+    {
+      name: 'tablet',
+      testMatch: 'acceptance/*.spec.ts',
+      use: { viewport: VIEWPORTS.tablet },
+    },
+  ],
+});
