@@ -27,8 +27,10 @@ const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP_MS);
 
-/** YYYY-MM-DD in the operation's time zone. */
-export const calendarDateSchema = z.iso.date();
+/** YYYY-MM-DD in the operation's time zone. The lower bound excludes year 0000, which PostgreSQL refuses. */
+export const calendarDateSchema = z.iso
+  .date()
+  .refine(date => date >= '1970', 'Enter a date from 1970 on.');
 
 /** Bounded to fit a 32-bit SQL integer after increments. */
 export const counterSchema = z.int().min(0).max(1_000_000_000);

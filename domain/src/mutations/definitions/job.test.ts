@@ -57,6 +57,7 @@ describe('job validation', () => {
     ['invalid_payload', { status: 'completed' }],
     ['invalid_payload', { state: 'cancelled' }],
     ['invalid_payload', { date: '2026-02-30' }],
+    ['invalid_payload', { date: '0000-01-01' }],
     ['invalid_payload', { fieldIds: [field.id, field.id.toUpperCase()] }],
     [
       'invalid_payload',
