@@ -66,7 +66,8 @@ function normalizeText(input: string): string {
           ? `${prefix}${degrees}°${minutes}${match.endsWith('-') ? "'" : ''}`
           : match,
     )
-    .replace(/^[ "']+|[ ,;.]+$/g, '');
+    .replace(/^ |[ ,;.]+$/g, '')
+    .replace(/^(["'])(.*)\1$/, '$2');
 }
 
 function parseAngle(text: string): Angle | null {
@@ -166,7 +167,10 @@ export function parseCoordinates(
   referencePoint?: LonLat | null,
 ): CoordinateParseResult {
   const text = input.length > MAX_INPUT_LENGTH ? '' : normalizeText(input);
-  const interpretations = findInterpretations(text);
+  // "N40 34.8" and "40,58" are half of a position, although they divide into two angles.
+  const interpretations = Number.isFinite(parseAngle(text)?.degrees)
+    ? []
+    : findInterpretations(text);
   const [point, alternative] = interpretations.filter(isValidLonLat);
   if (!point) {
     return createFailure(

@@ -28,6 +28,8 @@ import type { LonLat, Polygon } from '../model';
 export const REGION_UNITS_PER_METER = 100;
 const ARC_TOLERANCE_UNITS = 10;
 const MITER_LIMIT = 2;
+/** Adjacent swaths leave thousands of smaller slivers, which count in the acres but are not drawn. */
+const MIN_VISIBLE_AREA_M2 = 2;
 /** Consecutive shapes are adjacent, so uniting small groups first removes most edges early. */
 const UNION_GROUP_SIZE = 32;
 
@@ -44,8 +46,13 @@ export function computeRegionAreaM2(region: Region): number {
   return areaPaths(region) / REGION_UNITS_PER_METER ** 2;
 }
 
-function getChildren(node: PolyPath64): PolyPath64[] {
-  return range(node.count).map(index => node.child(index));
+function getVisibleChildren(node: PolyPath64): PolyPath64[] {
+  return range(node.count)
+    .map(index => node.child(index))
+    .filter(
+      child =>
+        Math.abs(computeRegionAreaM2([child.poly!])) >= MIN_VISIBLE_AREA_M2,
+    );
 }
 
 /** Polygon operations in the plane of one field. */
@@ -116,8 +123,8 @@ export class SwathClipper {
     const tree = new PolyTree64();
     booleanOpWithPolyTree(ClipType.Union, region, null, tree, FillRule.NonZero);
     const collectPolygons = (parent: PolyPath64): Polygon[] =>
-      getChildren(parent).flatMap(outer => {
-        const holes = getChildren(outer);
+      getVisibleChildren(parent).flatMap(outer => {
+        const holes = getVisibleChildren(outer);
         const coordinates = [outer, ...holes].map(node =>
           this.unprojectRing(node.poly!),
         );

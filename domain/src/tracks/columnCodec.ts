@@ -62,7 +62,11 @@ function inflateBounded(block: Uint8Array, maxByteLength: number): Uint8Array {
   const output = new Uint8Array(maxByteLength);
   let byteLength = 0;
   const inflater = new Inflate(chunk => {
-    // `set` throws RangeError once the output exceeds maxByteLength.
+    if (byteLength + chunk.length > maxByteLength) {
+      throw new RangeError(
+        `inflated column exceeds maxByteLength=${maxByteLength}`,
+      );
+    }
     output.set(chunk, byteLength);
     byteLength += chunk.length;
   });
