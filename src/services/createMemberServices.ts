@@ -1,17 +1,24 @@
 import { createJobNotifier } from './createJobNotifier';
 import { createMemberCore, type MemberOptions } from './createMemberCore';
+import { LocationService } from './location';
 import { combineServices } from './memberLifecycle';
 import { MapTiles } from './tiles/MapTiles';
 
 /** The composition root of a signed-in member. Only the session manager calls `lifecycle`. */
 export async function createMemberServices(options: MemberOptions) {
   const { core, coreService } = await createMemberCore(options);
+  const locationService = new LocationService({
+    ...core.adapters,
+    permissionMonitor: core.permissionMonitor,
+    onTick: core.runDueTimers,
+  });
   const mapTiles = new MapTiles(core);
   return {
     ...core,
+    locationService,
     mapTiles,
     lifecycle: combineServices(
-      [coreService, createJobNotifier(core), mapTiles],
+      [coreService, locationService, createJobNotifier(core), mapTiles],
       core.adapters.errorLog,
     ),
   };

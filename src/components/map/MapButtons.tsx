@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useLocationProblem } from '../../hooks/useOwnPosition';
+import { usePermission } from '../../hooks/usePermission';
 import { SIZES, SPACING } from '../../theme';
-import { IconButton } from '../ui';
-import type { CameraMode } from './useMapCamera';
+import { describePermissionProblem } from '../permissions/permissionTexts';
+import { IconButton, useToast } from '../ui';
+import type { MapCameraControls } from './useMapCamera';
 
 const BUTTON_COUNT = 4;
 
@@ -26,59 +29,76 @@ export function getMapButtonLayout(
 
 interface MapButtonsProps {
   layout: MapButtonLayout;
-  mode: CameraMode;
+  view: MapCameraControls;
   fitLabel: string;
-  onZoom(levelCount: number): void;
-  onFit?(): void;
-  onToggleFollow?(): void;
+  canFollow: boolean;
+}
+
+function FollowButton({
+  layout,
+  view,
+}: Pick<MapButtonsProps, 'layout' | 'view'>) {
+  const { ensurePermission, openSettings } = usePermission('location');
+  const locationProblem = useLocationProblem();
+  const showToast = useToast();
+  const isFollowing = view.mode === 'follow';
+
+  async function startFollowing(): Promise<void> {
+    if (locationProblem === 'servicesDisabled') {
+      const { message } = describePermissionProblem('location', 'unavailable');
+      showToast({
+        message,
+        tone: 'warning',
+        actionLabel: 'Open settings',
+        onAction: openSettings,
+      });
+    } else if (await ensurePermission()) {
+      view.followOwnPosition();
+    }
+  }
+
+  return (
+    <IconButton
+      icon="crosshairs-gps"
+      label={isFollowing ? 'Stop following me' : 'Follow me'}
+      variant={isFollowing ? 'filled' : 'floating'}
+      size={layout.size}
+      onPress={isFollowing ? view.releaseCamera : startFollowing}
+    />
+  );
 }
 
 export function MapButtons({
-  layout: { size, columnCount },
-  mode,
+  layout,
+  view,
   fitLabel,
-  onZoom,
-  onFit,
-  onToggleFollow,
+  canFollow,
 }: MapButtonsProps) {
-  const isFollowing = mode === 'follow';
+  const appearance = { variant: 'floating', size: layout.size } as const;
   return (
-    <View style={[styles.group, columnCount > 1 && styles.twoColumns]}>
+    <View style={[styles.group, layout.columnCount > 1 && styles.twoColumns]}>
       <View style={styles.group}>
+        {canFollow && <FollowButton layout={layout} view={view} />}
         <IconButton
-          icon="plus"
-          label="Zoom in"
-          variant="floating"
-          size={size}
-          onPress={() => onZoom(1)}
-        />
-        <IconButton
-          icon="minus"
-          label="Zoom out"
-          variant="floating"
-          size={size}
-          onPress={() => onZoom(-1)}
+          {...appearance}
+          icon="fit-to-screen-outline"
+          label={fitLabel}
+          onPress={view.showBounds}
         />
       </View>
       <View style={styles.group}>
-        {onToggleFollow && (
-          <IconButton
-            icon="crosshairs-gps"
-            label={isFollowing ? 'Stop following me' : 'Follow me'}
-            variant={isFollowing ? 'filled' : 'floating'}
-            size={size}
-            onPress={onToggleFollow}
-          />
-        )}
-        {onFit && (
-          <IconButton
-            icon="fit-to-screen-outline"
-            label={fitLabel}
-            variant="floating"
-            size={size}
-            onPress={onFit}
-          />
-        )}
+        <IconButton
+          {...appearance}
+          icon="plus"
+          label="Zoom in"
+          onPress={() => view.changeZoom(1)}
+        />
+        <IconButton
+          {...appearance}
+          icon="minus"
+          label="Zoom out"
+          onPress={() => view.changeZoom(-1)}
+        />
       </View>
     </View>
   );
@@ -86,5 +106,5 @@ export function MapButtons({
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  twoColumns: { flexDirection: 'row-reverse' },
+  twoColumns: { flexDirection: 'row' },
 });

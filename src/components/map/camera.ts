@@ -30,17 +30,6 @@ export interface MapInsets {
 
 const getWorldSizePx = (zoom: number) => TILE_SIZE_PX * 2 ** zoom;
 
-export function addInsets(...insetsList: Partial<MapInsets>[]): MapInsets {
-  const sumEdge = (edge: keyof MapInsets) =>
-    insetsList.reduce((total, insets) => total + (insets[edge] ?? 0), 0);
-  return {
-    top: sumEdge('top'),
-    right: sumEdge('right'),
-    bottom: sumEdge('bottom'),
-    left: sumEdge('left'),
-  };
-}
-
 function offsetCenter(
   camera: MapCamera,
   rightPx: number,

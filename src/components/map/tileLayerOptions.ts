@@ -9,3 +9,8 @@ export const TILE_LAYER_OPTIONS = TILE_LAYER_NAMES.map(value => ({
   value,
   label: TILE_LAYER_LABELS[value],
 }));
+
+export const TILE_LAYER_NOUNS: Record<TileLayerName, string> = {
+  satellite: 'satellite imagery',
+  sectional: 'sectional chart',
+};

@@ -12,7 +12,7 @@ import {
 const MIN_FOLLOW_ZOOM = 10;
 
 /** fit: shows `bounds` through every layout change. follow: centres the own position. free: left to the user. */
-export type CameraMode = 'fit' | 'follow' | 'free';
+type CameraMode = 'fit' | 'follow' | 'free';
 
 interface MapCameraOptions {
   /** null while loading. */
@@ -93,6 +93,12 @@ export function useMapCamera({
     viewport,
     mode,
     releaseCamera,
+    /** Keeps an edit from moving the map under the finger. */
+    stopFitting(): void {
+      if (mode === 'fit') {
+        setMode('free');
+      }
+    },
     showBounds: () => setMode('fit'),
     followOwnPosition(): void {
       const target = targetRef.current;
@@ -133,3 +139,5 @@ export function useMapCamera({
     },
   };
 }
+
+export type MapCameraControls = ReturnType<typeof useMapCamera>;

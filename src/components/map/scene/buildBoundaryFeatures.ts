@@ -1,4 +1,10 @@
-import { simplifyPolygon, type Polygon } from '@swathline/domain';
+import {
+  computeBounds,
+  simplifyPolygon,
+  type Bounds,
+  type LonLat,
+  type Polygon,
+} from '@swathline/domain';
 import { uniqBy } from 'es-toolkit';
 import { MAP_COLORS } from '../../../theme/tokens';
 import {
@@ -44,4 +50,15 @@ export function buildBoundaryFeatures(
     });
   });
   return { polygons };
+}
+
+/** The `fitBounds` that shows every boundary of `fields`, and `extraPoints`. */
+export function computeFitBounds(
+  fields: readonly { boundary: Polygon }[],
+  extraPoints: readonly LonLat[] = [],
+): Bounds {
+  return computeBounds([
+    ...fields.flatMap(field => field.boundary.coordinates[0] ?? []),
+    ...extraPoints,
+  ]);
 }

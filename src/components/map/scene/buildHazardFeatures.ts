@@ -95,7 +95,6 @@ export function buildHazardFeatures(
 
 export function buildObstacleFeatures(
   obstacles: readonly MapObstacle[],
-  showsHeights = true,
 ): MapFeatures {
   return {
     markers: obstacles.map(({ id, type, point, heightAglFt }) =>
@@ -107,7 +106,7 @@ export function buildObstacleFeatures(
           tone: 'danger',
           diameterPx: 26,
           icon: HAZARD_ICONS.obstacle,
-          caption: showsHeights ? formatHeight(heightAglFt) : undefined,
+          caption: formatHeight(heightAglFt),
         },
         `FAA obstacle, ${type.toLowerCase()}, ${formatHeight(heightAglFt)}`,
       ),

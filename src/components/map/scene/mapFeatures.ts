@@ -1,5 +1,5 @@
 import type { LonLat } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { MapMarker, MapPolygon, MapPolyline } from '../../../device';
 import { MAP_COLORS } from '../../../theme/tokens';
 import {
@@ -30,15 +30,19 @@ export type OptionalMapFeatures = MapFeatures | false | null | undefined;
 const getCasingWidth = (width: number) => Math.min(width * 2.5, width + 3);
 export const TRANSPARENT = '#00000000';
 
-/** Later items are drawn on top. */
+function keepLastById<Item extends { id: string }>(items: Item[]): Item[] {
+  return uniqBy(items.reverse(), item => item.id).reverse();
+}
+
+/** Later items are drawn on top, and replace earlier ones with the same id. */
 export function mergeFeatures(
   featuresList: readonly OptionalMapFeatures[],
 ): Required<MapFeatures> {
-  const presentFeatures = compact(featuresList);
+  const parts = compact(featuresList);
   return {
-    polygons: presentFeatures.flatMap(features => features.polygons ?? []),
-    polylines: presentFeatures.flatMap(features => features.polylines ?? []),
-    markers: presentFeatures.flatMap(features => features.markers ?? []),
+    polygons: keepLastById(parts.flatMap(part => part.polygons ?? [])),
+    polylines: keepLastById(parts.flatMap(part => part.polylines ?? [])),
+    markers: keepLastById(parts.flatMap(part => part.markers ?? [])),
   };
 }
 

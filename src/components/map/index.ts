@@ -1,0 +1,12 @@
+export * from './CompactMap';
+export * from './LocationNotice';
+export * from './MapView';
+export type * from './MapViewProps';
+export * from './scene/buildBoundaryFeatures';
+export * from './scene/buildDirectToFeatures';
+export * from './scene/buildDriverFeatures';
+export * from './scene/buildEditorFeatures';
+export * from './scene/buildHazardFeatures';
+export * from './scene/buildRouteFeatures';
+export * from './scene/buildTrackFeatures';
+export * from './scene/mapFeatures';
