@@ -6,8 +6,8 @@ import type { DeviceSimulator } from '../simulator/DeviceSimulator';
 export interface DeviceControls {
   simulator: DeviceSimulator;
   mapRegistry: MapRegistry;
-  /** Stores `session` as a sign-in would; the app reads it when it next starts. */
-  storeSession(session: SessionResponse): Promise<void>;
+  /** Signs in without the screens. */
+  beginSession(session: SessionResponse): Promise<void>;
 }
 
 declare global {

@@ -1,7 +1,7 @@
 import type { SessionResponse } from '@swathline/domain';
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
-import { createAppServices } from '../../src/services/createAppServices';
+import { getAppServices } from '../../src/context/getAppServices';
 import { createBrowserAdapters } from '../adapters/createBrowserAdapters';
 import { MapRegistry } from '../adapters/map/MapRegistry';
 import {
@@ -50,15 +50,12 @@ export async function bootDevice(
     startGpsReceiver(simulator),
     mapRegistry,
   );
-  async function storeSession(session: SessionResponse): Promise<void> {
-    const { sessionManager } = createAppServices(deviceAdapters);
-    await sessionManager.beginSession(session);
-    await sessionManager.stop();
-  }
+  const beginSession = (session: SessionResponse) =>
+    getAppServices(deviceAdapters).sessionManager.beginSession(session);
 
   const memberKey = new URLSearchParams(location.search).get('member');
   if (memberKey !== null) {
-    await storeSession(await fetchDemoSession(environment, memberKey));
+    await beginSession(await fetchDemoSession(environment, memberKey));
     simulator.launchApp();
   }
   const restartUrl = `/?${new URLSearchParams({ device: deviceName })}`;
@@ -76,5 +73,5 @@ export async function bootDevice(
   createRoot(document.body.appendChild(document.createElement('div'))).render(
     <HomeScreen simulator={simulator} />,
   );
-  window.deviceControls = { simulator, mapRegistry, storeSession };
+  window.deviceControls = { simulator, mapRegistry, beginSession };
 }

@@ -45,14 +45,14 @@ export class HarnessDevice {
     );
   }
 
-  /** The outer ring of the outlined polygon nearest the center of the map on screen. */
+  /** The outer ring of the field nearest the center of the map on screen. */
   findOpenField(): LonLat[] | undefined {
     const snapshot = this.getMapSnapshot();
     if (!snapshot) {
       return undefined;
     }
     const outerRings = snapshot.scene.polygons
-      .filter(({ strokeWidth }) => strokeWidth > 0)
+      .filter(({ id }) => id.startsWith('field:'))
       .flatMap(({ rings }) => rings.slice(0, 1));
     return minBy(outerRings, ring =>
       computeDistanceM(

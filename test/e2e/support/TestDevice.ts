@@ -52,10 +52,10 @@ export class TestDevice {
     await this.page.waitForFunction(() => 'deviceControls' in window);
   }
 
-  /** Signs in without the screens. The app must not be running. */
-  storeSession(session: SessionResponse): Promise<void> {
+  /** Signs in without the screens. */
+  beginSession(session: SessionResponse): Promise<void> {
     return this.page.evaluate(
-      value => window.deviceControls.storeSession(value),
+      value => window.deviceControls.beginSession(value),
       session,
     );
   }

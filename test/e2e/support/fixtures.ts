@@ -91,7 +91,7 @@ export const test = base.extend<Fixtures, { harness: TestHarness }>({
       await device.page.goto(`/?device=${DEVICE_NAME}`);
       await device.waitForBoot();
       if (member) {
-        await device.storeSession(
+        await device.beginSession(
           await signIn(harness.server.context, member, '127.0.0.1'),
         );
       }

@@ -1,0 +1,87 @@
+import {
+  computeAppliedMix,
+  createRecordPrefill,
+  encodeTrack,
+  type ApplicationRecord,
+  type Job,
+} from '@swathline/domain';
+import { pick } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { SPRAY_PROFILES } from '../simulator/planTrips';
+import { computeNoise } from '../tiles/landscape';
+import { drawFieldPhoto } from './drawFieldPhoto';
+import type { SeedContext } from './SeedContext';
+import type { DemoCrew } from './seedDemoMembers';
+import { simulateTrack } from './simulateTrack';
+
+interface RecordSeed {
+  assignee: DemoCrew[keyof DemoCrew];
+  job: Job;
+  fieldId: string;
+  startAt: number;
+}
+
+/** Completes one field with a track, a record and a photo. */
+export async function seedDemoRecord(
+  { operation, listRows }: SeedContext,
+  { assignee: { member, api }, job, fieldId, startAt }: RecordSeed,
+): Promise<ApplicationRecord> {
+  const field = (await listRows('field')).find(({ id }) => id === fieldId)!;
+  const prefill = createRecordPrefill({
+    operation,
+    job,
+    field,
+    member,
+    products: await listRows('product'),
+    loads: [],
+    records: [],
+  });
+  const points = simulateTrack(
+    field.boundary,
+    SPRAY_PROFILES[prefill.subject.method],
+    startAt,
+  );
+  const endAt = points.at(-1)!.t;
+  const work = { jobId: job.id, fieldId, startAt, endAt };
+  const [lon, lat] = field.centroid;
+  const variation = computeNoise(lon, lat, 0);
+  const photoId = randomUUID();
+
+  const track = await api.upsertRow(
+    'track',
+    { ...work, pointCount: points.length, swathWidthFt: member.swathWidthFt },
+    { createdAt: endAt },
+  );
+  const record = await api.upsertRow(
+    'record',
+    {
+      ...work,
+      ...prefill.subject,
+      ...pick(prefill, ['acresApplied', 'rigId', 'licenceNo']),
+      ...computeAppliedMix(prefill, prefill.acresApplied),
+      windMph: Math.round(4 + variation * 5),
+      windDir: 140 + 10 * Math.round(variation * 5),
+      tempF: Math.round(71 + variation * 9),
+      isPartial: false,
+      trackId: track.id,
+      importedTrackId: null,
+      photoIds: [photoId],
+      notes: '',
+    },
+    { createdAt: endAt },
+  );
+  await api.upsertRow(
+    'photo',
+    { recordId: record.id, takenAt: endAt, lon, lat },
+    { entityId: photoId, createdAt: endAt },
+  );
+  await api.uploadTrack(track.id, encodeTrack(points));
+  await api.uploadPhoto(
+    photoId,
+    await sharp(Buffer.from(drawFieldPhoto(variation)))
+      .jpeg()
+      .toBuffer(),
+  );
+  return record;
+}
