@@ -1,0 +1,65 @@
+import { expect, test, vi } from 'vitest';
+import { createGate } from '../../test/adapters';
+import { sendTestJob } from '../../test/adapters/workflows';
+import { buildField } from '../../test/builders';
+import { startCrew } from '../../test/inMemoryServer/startCrew';
+import { findAllRows } from '../repositories/entityRepository';
+
+test('polls once every 10 s only while the socket is down', async () => {
+  const { server, pilot } = await startCrew();
+  pilot.network.requestLog.length = 0;
+  await pilot.advanceTime(60_000);
+  expect(pilot.network.requestLog).toEqual([]);
+
+  pilot.network.setSocketBlocked(true);
+  await pilot.waitUntilIdle();
+  pilot.network.requestLog.length = 0;
+  server.putRows({ field: [buildField()] });
+  await pilot.advanceTime(9_999);
+  expect(pilot.network.requestLog).toEqual([]);
+  await pilot.advanceTime(1);
+  expect(await findAllRows(pilot.member.database, 'field')).toHaveLength(2);
+  await pilot.advanceTime(10_000);
+  expect(pilot.network.requestLog).toHaveLength(2);
+});
+
+test('model app fault 3: a hung pull times out, and the next one catches up', async () => {
+  const { server, pilot } = await startCrew();
+  const gate = createGate('request');
+  pilot.network.injectFault(gate.fault, { count: 1 });
+  server.putRows({ field: [buildField()] });
+  await gate.reached;
+  await pilot.advanceTime(30_000);
+  expect(pilot.syncStatus.hasPullFailed).toBe(true);
+
+  await pilot.advanceTime(10_000);
+  expect(await findAllRows(pilot.member.database, 'field')).toHaveLength(2);
+  expect(pilot.syncStatus).toMatchObject({
+    hasPullFailed: false,
+    lastSyncedAt: server.clock.getTimeMs(),
+  });
+});
+
+test('after a failed push registration a sent job still arrives, with a notification in the background', async () => {
+  const { pilot, dispatcher } = await startCrew();
+  pilot.interactions.shouldFailPushRegistration = true;
+  await pilot.restartApp();
+  const onMessage = vi.fn();
+  pilot.member.pushMessages.onMessage(onMessage);
+  pilot.system.setForeground(false);
+  const { jobId } = await sendTestJob(
+    dispatcher.member,
+    pilot.account.memberId,
+  );
+  await dispatcher.waitUntilIdle();
+  await pilot.waitUntilIdle();
+
+  expect(await findAllRows(pilot.member.database, 'job')).toHaveLength(2);
+  expect(onMessage.mock.calls).toMatchObject([[{ kind: 'jobSent', jobId }]]);
+  expect(pilot.interactions.notifications).toMatchObject([
+    { id: jobId, url: `swathline://jobs/${jobId}` },
+  ]);
+  expect(pilot.system.loggedErrors.splice(0)).toMatchObject([
+    { message: 'push registration failed' },
+  ]);
+});
