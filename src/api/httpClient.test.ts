@@ -24,7 +24,7 @@ describe('downloadFile', () => {
     const { pilot } = await startCrew();
     const { fileStorage } = pilot.adapters;
     await fileStorage.writeFile('tile', Uint8Array.of(9));
-    pilot.network.injectFault(fault, { route: 'GET /tiles' });
+    pilot.network.injectFault(fault, { route: 'GET /tiles/1' });
     const error = await pilot.member.api
       .downloadFile({
         route: '/tiles/1',

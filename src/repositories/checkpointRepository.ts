@@ -12,6 +12,8 @@ export interface SyncCheckpoint {
   isDownloadComplete: boolean;
   isFirstDownloadDone: boolean;
   lastWrite: string | null;
+  /** Writes seen in overlapping responses. A restore could lie between them and `lastWrite`, so the next pull checks them. */
+  unverifiedWrites: string[];
   /** Server time minus device time. */
   serverOffsetMs: number;
   /** Server time of the last pull that caught up. */
@@ -25,6 +27,7 @@ export const INITIAL_CHECKPOINT: SyncCheckpoint = {
   isDownloadComplete: false,
   isFirstDownloadDone: false,
   lastWrite: null,
+  unverifiedWrites: [],
   serverOffsetMs: 0,
   lastSyncedAt: null,
 };

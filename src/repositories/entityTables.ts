@@ -1,4 +1,9 @@
-import { computeBounds, type Entity, type EntityName } from '@swathline/domain';
+import {
+  computeHazardBounds,
+  computePolygonBounds,
+  type Entity,
+  type EntityName,
+} from '@swathline/domain';
 import type { SqlValue } from '../device';
 
 export interface EntityTable<Name extends EntityName> {
@@ -32,7 +37,7 @@ export const ENTITY_TABLES: { [Name in EntityName]: EntityTable<Name> } = {
       field.customer,
       field.acres,
       Number(field.deleted),
-      ...computeBounds(field.boundary.coordinates[0] ?? [field.centroid]),
+      ...computePolygonBounds(field.boundary),
     ],
   },
   hazard: {
@@ -42,10 +47,7 @@ export const ENTITY_TABLES: { [Name in EntityName]: EntityTable<Name> } = {
     getValues: hazard => [
       hazard.fieldId,
       Number(hazard.deleted),
-      ...computeBounds([
-        hazard.point,
-        ...(hazard.lineGeometry?.coordinates ?? []),
-      ]),
+      ...computeHazardBounds(hazard),
     ],
   },
   obstacle: {

@@ -9,24 +9,24 @@ test('polls once every 10 s only while the socket is down', async () => {
   const { server, pilot } = await startCrew();
   pilot.network.requestLog.length = 0;
   await pilot.advanceTime(60_000);
-  expect(pilot.network.requestLog).toEqual([]);
+  expect(pilot.network.countRequests('GET /sync')).toBe(0);
 
   pilot.network.setSocketBlocked(true);
   await pilot.waitUntilIdle();
   pilot.network.requestLog.length = 0;
   server.putRows({ field: [buildField()] });
   await pilot.advanceTime(9_999);
-  expect(pilot.network.requestLog).toEqual([]);
+  expect(pilot.network.countRequests('GET /sync')).toBe(0);
   await pilot.advanceTime(1);
   expect(await findAllRows(pilot.member.database, 'field')).toHaveLength(2);
   await pilot.advanceTime(10_000);
-  expect(pilot.network.requestLog).toHaveLength(2);
+  expect(pilot.network.countRequests('GET /sync')).toBe(2);
 });
 
 test('model app fault 3: a hung pull times out, and the next one catches up', async () => {
   const { server, pilot } = await startCrew();
   const gate = createGate('request');
-  pilot.network.injectFault(gate.fault, { count: 1 });
+  pilot.network.injectFault(gate.fault, { route: 'GET /sync', count: 1 });
   server.putRows({ field: [buildField()] });
   await gate.reached;
   await pilot.advanceTime(30_000);

@@ -4,6 +4,7 @@ import {
   type RowSet,
   type SyncResponse,
 } from '@swathline/domain';
+import { union } from 'es-toolkit';
 import { hasServerErrorCode } from '../api/errors';
 import type { Transaction } from '../database/types';
 import {
@@ -57,11 +58,26 @@ async function acknowledgeStoredFiles(
   }
 }
 
-function selectNewestWrite(stored: string | null, received: string): string {
-  return stored !== null &&
-    getWriteSequence(stored) >= getWriteSequence(received)
-    ? stored
-    : received;
+/** The response proves that `received` follows `sent`, and nothing about a write stored since the request began. */
+function mergeWriteTokens(
+  { lastWrite: stored, unverifiedWrites }: SyncCheckpoint,
+  sent: string | null,
+  received: string,
+): Partial<SyncCheckpoint> {
+  if (stored === null || stored === sent) {
+    return { lastWrite: received };
+  }
+  if (received === sent || received === stored) {
+    return {};
+  }
+  const [older, newer] =
+    getWriteSequence(stored) < getWriteSequence(received)
+      ? [stored, received]
+      : [received, stored];
+  return {
+    lastWrite: newer,
+    unverifiedWrites: union(unverifiedWrites, [older]),
+  };
 }
 
 /**
@@ -108,7 +124,10 @@ export async function exchangeWithServer<Response extends SyncResponse>(
     return runInGeneration(async transaction => {
       await restartDownload(transaction);
       if (isRestored) {
-        await updateCheckpoint(transaction, { lastWrite: null });
+        await updateCheckpoint(transaction, {
+          lastWrite: null,
+          unverifiedWrites: [],
+        });
         await requeueAcknowledgedEntries(transaction);
       }
       return null;
@@ -116,7 +135,7 @@ export async function exchangeWithServer<Response extends SyncResponse>(
   }
 
   const serverOffsetMs = response.serverTime - adapters.clock.getTimeMs();
-  return runInGeneration(async (transaction, { lastWrite }) => {
+  return runInGeneration(async (transaction, checkpoint) => {
     const affectedGroupIds = await listAffectedGroupIds(
       transaction,
       response.rows,
@@ -125,7 +144,7 @@ export async function exchangeWithServer<Response extends SyncResponse>(
     await acknowledgeStoredFiles(transaction, response);
     await updateCheckpoint(transaction, {
       serverOffsetMs,
-      lastWrite: selectNewestWrite(lastWrite, response.lastWrite),
+      ...mergeWriteTokens(checkpoint, latest.lastWrite, response.lastWrite),
     });
     await storeResponse(transaction, response);
     await rebuildVisibleRows(transaction, memberId, [

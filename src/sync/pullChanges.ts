@@ -1,4 +1,9 @@
-import type { PullResponse } from '@swathline/domain';
+import {
+  MAX_OTHER_WRITES,
+  type PullQuery,
+  type PullResponse,
+} from '@swathline/domain';
+import { difference } from 'es-toolkit';
 import { getChanges } from '../api/syncRoutes';
 import type { Transaction } from '../database/types';
 import {
@@ -13,14 +18,31 @@ import { exchangeWithServer } from './exchangeWithServer';
 import { deleteStaleRows } from './fullDownload';
 import type { SyncContext } from './types';
 
+const listWritesToVerify = (checkpoint: SyncCheckpoint) =>
+  checkpoint.unverifiedWrites.slice(0, MAX_OTHER_WRITES);
+
+function buildLiveQuery(checkpoint: SyncCheckpoint): PullQuery {
+  const since = checkpoint.liveCursor;
+  const otherWrites = listWritesToVerify(checkpoint).join(',') || undefined;
+  return since === null
+    ? { scope: 'active', otherWrites }
+    : { since, otherWrites };
+}
+
 async function storeLivePage(
   transaction: Transaction,
   memberId: string,
-  { liveCursor, historyCursor, isDownloadComplete }: SyncCheckpoint,
+  requestCheckpoint: SyncCheckpoint,
   page: PullResponse,
 ): Promise<void> {
+  const { liveCursor, historyCursor, isDownloadComplete } = requestCheckpoint;
+  const { unverifiedWrites } = await getCheckpoint(transaction);
   await updateCheckpoint(transaction, {
     liveCursor: page.cursor,
+    unverifiedWrites: difference(
+      unverifiedWrites,
+      listWritesToVerify(requestCheckpoint),
+    ),
     isFirstDownloadDone: true,
     ...(page.historyCursor !== undefined && {
       historyCursor: page.historyCursor,
@@ -53,17 +75,10 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   let page: PullResponse | null;
   do {
     const checkpoint = await getCheckpoint(database);
-    const since = checkpoint.liveCursor;
     page = await exchangeWithServer(context, {
       checkpoint,
       sendRequest: lastWrite =>
-        getChanges(
-          api,
-          since === null
-            ? { scope: 'active', lastWrite }
-            : { since, lastWrite },
-          signal,
-        ),
+        getChanges(api, { ...buildLiveQuery(checkpoint), lastWrite }, signal),
       storeResponse: (transaction, response) =>
         storeLivePage(transaction, memberId, checkpoint, response),
     });

@@ -34,10 +34,11 @@ function listActiveRows(state: ServerState, timezone: string): StoredRow[] {
 export function handlePull(
   state: ServerState,
   { member, operation }: Identity,
-  { since, scope, lastWrite }: PullQuery,
+  { since, scope, lastWrite, otherWrites }: PullQuery,
   pageRowCount: number,
 ): PullResponse {
   state.assertKnownWrite(lastWrite);
+  otherWrites?.split(',').forEach(token => state.assertKnownWrite(token));
   const start: Cursor = { after: 0, isDispatcher: isDispatcher(member) };
   if (scope === 'active') {
     return {

@@ -84,6 +84,7 @@ export async function routeRequest(
   const { emailsBySessionToken, positionsByMemberId } = state.data;
   const handlers: Partial<Record<string, () => object>> = {
     'GET /me': () => identity,
+    'GET /tiles': () => ({ satellite: null, sectional: null }),
     'POST /auth/logout': () => {
       emailsBySessionToken.delete(token);
       positionsByMemberId.delete(member.id);

@@ -17,11 +17,19 @@ export function getWriteSequence(writeToken: string): number {
   return Number.parseInt(writeToken, 10);
 }
 
+export const MAX_OTHER_WRITES = 50;
+const writeTokenListSchema = z.array(writeTokenSchema).max(MAX_OTHER_WRITES);
+
 /** GET /sync. Without `since` or `scope` the pull starts at the operation's first change. */
 export const pullQuerySchema = z.object({
   since: z.string().max(200).optional(),
   scope: z.literal('active').optional(),
   lastWrite: writeTokenSchema.optional(),
+  /** Comma-separated write tokens from responses that overlapped; each is checked like `lastWrite`. */
+  otherWrites: z
+    .string()
+    .refine(text => writeTokenListSchema.safeParse(text.split(',')).success)
+    .optional(),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 

@@ -88,13 +88,17 @@ async function pullPage(
 export async function pullChanges(
   database: Database,
   session: Session,
-  { since, scope, lastWrite }: PullQuery,
+  { since, scope, lastWrite, otherWrites }: PullQuery,
 ): Promise<string> {
   if (since && scope) {
     throw new RefusalError('invalid_request', 'Send since or scope, not both.');
   }
   const cursor = since ? decodeCursor(since) : undefined;
-  await assertWritesKnown(database, session, [lastWrite, cursor?.writeToken]);
+  await assertWritesKnown(database, session, [
+    lastWrite,
+    cursor?.writeToken,
+    ...(otherWrites?.split(',') ?? []),
+  ]);
   if (cursor && cursor.permissionVersion !== session.permissionVersion) {
     throw new RefusalError('cursor_expired');
   }
