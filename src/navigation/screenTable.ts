@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
+import { DeviceStatusScreen } from '../screens/settings/DeviceStatusScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
 import type { MemberStackParams, TabParams } from './routeParams';
 import type { MemberScreenProps, TabScreenProps } from './useAppNavigation';
 
@@ -13,7 +16,11 @@ export const TAB_SCREENS: {
 
 export const STACK_SCREENS: {
   [Name in keyof MemberStackParams]?: ComponentType<MemberScreenProps<Name>>;
-} = {};
+} = {
+  DeviceStatus: DeviceStatusScreen,
+  Profile: ProfileScreen,
+  SyncStatus: SyncStatusScreen,
+};
 
 /** Drawn in this order above every signed-in screen. A bar renders null while it has nothing to show. */
 export const APP_BARS: Record<string, ComponentType> = {

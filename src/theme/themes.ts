@@ -19,6 +19,7 @@ const LIGHT_COLORS = {
   muted: '#526077',
   border: '#E2E8F0',
   inputBorder: '#8291A7',
+  switchTrack: '#6C94F2',
   pressed: 'rgba(15, 23, 42, 0.14)',
   backdrop: 'rgba(15, 23, 42, 0.5)',
 };
@@ -67,6 +68,7 @@ export const DARK_THEME: Theme = {
     muted: '#9AA8BC',
     border: '#334155',
     inputBorder: '#6B7A92',
+    switchTrack: '#2F63C4',
     pressed: 'rgba(232, 237, 244, 0.2)',
     backdrop: 'rgba(0, 0, 0, 0.66)',
   },

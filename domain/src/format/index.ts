@@ -1,5 +1,6 @@
 export * from './dates';
 export * from './durations';
+export * from './formatByteCount';
 export * from './labels';
 export * from './numbers';
 export { toFraction } from './toFraction';

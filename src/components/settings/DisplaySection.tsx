@@ -1,12 +1,6 @@
-import { usePreference } from '../../hooks/usePreference';
-import type { Preferences } from '../../services/preferences/preferencesSchema';
-import {
-  AppText,
-  Column,
-  SectionCard,
-  SegmentedControl,
-  type SelectOption,
-} from '../ui';
+import { TILE_LAYER_OPTIONS } from '../map/tileLayerOptions';
+import { SectionCard } from '../ui';
+import { PreferenceControl } from './PreferenceControl';
 
 export function DisplaySection() {
   return (
@@ -14,10 +8,7 @@ export function DisplaySection() {
       <PreferenceControl
         name="mapLayer"
         label="Default map layer"
-        options={[
-          { value: 'satellite', label: 'Satellite' },
-          { value: 'sectional', label: 'Sectional' },
-        ]}
+        options={TILE_LAYER_OPTIONS}
       />
       <PreferenceControl
         name="amountUnit"
@@ -37,26 +28,5 @@ export function DisplaySection() {
         ]}
       />
     </SectionCard>
-  );
-}
-
-export function PreferenceControl<
-  Name extends 'mapLayer' | 'amountUnit' | 'theme' | 'coordinateFormat',
->({
-  name,
-  ...controlProps
-}: {
-  name: Name;
-  label: string;
-  options: readonly SelectOption<Preferences[Name]>[];
-}) {
-  const [value, setValue] = usePreference(name);
-  return (
-    <Column gap="xs">
-      <AppText variant="detail" color="secondary">
-        {controlProps.label}
-      </AppText>
-      <SegmentedControl {...controlProps} value={value} onChange={setValue} />
-    </Column>
   );
 }

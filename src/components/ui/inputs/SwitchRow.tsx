@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useDeviceAdapters } from '../../../context/DeviceAdaptersContext';
-import { SIZES, SPACING } from '../../../theme';
+import { SIZES, SPACING, useTheme } from '../../../theme';
 import { SectionRowContent } from '../cards/SectionRow';
 import type { IconName } from '../Icon';
 import { Row } from '../layout/Stack';
@@ -22,6 +22,7 @@ export function SwitchRow({
   ...contentProps
 }: SwitchRowProps) {
   const { haptics } = useDeviceAdapters();
+  const { colors } = useTheme();
 
   function toggleValue() {
     haptics.playFeedback('toggle');
@@ -44,6 +45,7 @@ export function SwitchRow({
         value={value}
         disabled={disabled}
         onValueChange={toggleValue}
+        trackColor={{ true: colors.switchTrack, false: colors.inputBorder }}
         hitSlop={SPACING.gap}
       />
     </Row>
