@@ -1,0 +1,3 @@
+import type { DeviceInfo } from '../system';
+
+export type PlatformName = DeviceInfo['platform'];
