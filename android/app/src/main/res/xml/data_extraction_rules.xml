@@ -1,0 +1,9 @@
+<!-- allowBackup="false" does not cover device-to-device transfer, which would copy the encrypted session without its Keystore key. -->
+<data-extraction-rules>
+    <device-transfer>
+        <exclude domain="root" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="database" path="." />
+        <exclude domain="sharedpref" path="." />
+    </device-transfer>
+</data-extraction-rules>
