@@ -42,6 +42,20 @@ const MISSING_GLOBALS = [
   'window',
 ];
 
+const RESTRICTED_IMPORTS = [
+  {
+    group: ['date-fns'],
+    importNames: ['intlFormatDistance'],
+    message: 'Hermes lacks Intl.RelativeTimeFormat.',
+  },
+  {
+    group: ['fflate'],
+    importNamePattern:
+      '^(Async.*|(un)?zip|g(un)?zip|(un)?zlib|(de|in)flate|(de)?compress)$',
+    message: 'This function needs a web Worker; use its synchronous form.',
+  },
+];
+
 /** Rejects code that works in Node or in a browser, and fails on a device. */
 module.exports = [
   {
@@ -56,6 +70,7 @@ module.exports = [
         })),
       ],
       'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-imports': ['error', { patterns: RESTRICTED_IMPORTS }],
     },
   },
   {
