@@ -15,7 +15,11 @@ export function createSqlDatabaseFactory(
   // A kill must interrupt an open transaction, not wait for the page to unload.
   simulator.watchState(
     state => state.isAppRunning,
-    () => worker.terminate(),
+    isAppRunning => {
+      if (!isAppRunning) {
+        worker.terminate();
+      }
+    },
   );
 
   const sendRequest = (request: SqliteRequest) =>
