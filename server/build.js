@@ -27,6 +27,8 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // tsconfig.json extends a development dependency, which a production install lacks.
+  tsconfigRaw: {},
   sourcemap: true,
   logLevel: 'info',
 });

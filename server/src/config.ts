@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { omitBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { readTileSettings } from './tiles/tileSettings';
 
@@ -21,6 +21,14 @@ const databaseVariablesSchema = z.object({
   DATABASE_POOL_SIZE: createIntegerSchema(2, 1000).default(10),
 });
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 const serverVariablesSchema = databaseVariablesSchema.extend({
@@ -38,7 +46,14 @@ const serverVariablesSchema = databaseVariablesSchema.extend({
   MEDIA_DIRECTORY: z.string('must be the path of the directory for photos'),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(8080),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(/\s*,\s*/))
+    .refine(
+      addresses => proxyAddressSchema.array().safeParse(addresses).success,
+      'must be a comma-separated list of IP addresses, CIDR ranges, "loopback" or "uniquelocal"',
+    )
+    .default(['loopback']),
   LOG_LEVEL: z
     .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
     .default('info'),
@@ -49,7 +64,9 @@ function parseVariables<Variables>(
   schema: z.ZodType<Variables>,
   environment: Environment,
 ): Variables {
-  const result = schema.safeParse(omitBy(environment, value => !value?.trim()));
+  const result = schema.safeParse(
+    mapValues(environment, value => value?.trim() || undefined),
+  );
   if (!result.success) {
     const lines = result.error.issues.map(
       ({ path, message }) => `  ${path.join('.')} ${message}`,

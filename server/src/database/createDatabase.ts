@@ -15,7 +15,6 @@ export function createPool(
   const types = new pg.TypeOverrides();
   // Every bigint column holds a sequence number or a timestamp below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.DATE, String);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'swathline',

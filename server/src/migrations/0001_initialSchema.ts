@@ -21,7 +21,8 @@ const SCHEMA = sql`
     parent_id uuid,
     is_dispatcher_only boolean not null,
     is_open_job boolean not null,
-    job_date date,
+    -- YYYY-MM-DD. The date type would refuse the valid ISO year 0000 and fail the whole batch.
+    job_date text collate "C",
     start_at bigint,
     search_bounds box,
     byte_length integer not null,

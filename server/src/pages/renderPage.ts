@@ -25,7 +25,7 @@ button.button { background: none; color: var(--primary); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 `;
 
-const LOGO = `<svg width="40" height="40" viewBox="0 0 40 40" aria-hidden="true"><rect width="40" height="40" rx="10" fill="#1D4ED8"/><path d="M30 12H14a4 4 0 0 0 0 8h12a4 4 0 0 1 0 8H10" fill="none" stroke="#FFFFFF" stroke-width="3.5" stroke-linecap="round"/></svg>`;
+const LOGO = `<svg width="40" height="40" viewBox="0 0 84 84" aria-hidden="true"><circle cx="42" cy="42" r="42" fill="#1D4ED8"/><path d="M23 62V30a9 9 0 0 1 18 0v24a9 9 0 0 0 18 0V29" fill="none" stroke="#FFFFFF" stroke-width="5" stroke-linecap="round"/><path d="M59 15l8.5 15h-17z" fill="#FACC15"/></svg>`;
 
 /** The Content-Security-Policy source that allows the inline stylesheet. */
 export const STYLESHEET_HASH_SOURCE = `'sha256-${createHash('sha256').update(STYLESHEET).digest('base64')}'`;

@@ -82,7 +82,7 @@ export function readChangePage(
 
 /**
  * The open jobs and those dated `today`, with every row that their screens show.
- * Beyond ACTIVE_JOB_LIMIT, the jobs of `memberId` and the dates nearest `today` have priority.
+ * Beyond ACTIVE_JOB_LIMIT, the jobs of `memberId` have priority, then upcoming dates, then recent ones.
  */
 export function readActiveRows(
   database: Database,
@@ -96,8 +96,9 @@ export function readActiveRows(
     sql<FeedSnapshot>`
       with jobs as (
         select id, change_sequence, document from entities
-        where ${inScope} and (is_open_job or job_date = ${today}::date)
-        order by document->>'assigneeId' is distinct from ${memberId}, abs(job_date - ${today}::date)
+        where ${inScope} and (is_open_job or job_date = ${today})
+        order by document->>'assigneeId' is distinct from ${memberId},
+          job_date < ${today}, greatest(job_date, ${today}), job_date desc
         limit ${ACTIVE_JOB_LIMIT}
       ), fields as (
         select id, change_sequence, search_bounds from entities

@@ -1,11 +1,9 @@
 import {
-  computeBounds,
-  computePolygonBounds,
-  expandBounds,
+  computeHazardBounds,
+  computeHazardSearchBounds,
   getParentId,
   isDispatcherOnlyRow,
   isJobOpen,
-  METERS_PER_MILE,
   type Bounds,
   type Entity,
 } from '@swathline/domain';
@@ -16,13 +14,11 @@ import {
  */
 function getSearchBounds(row: Entity): Bounds | null {
   if ('boundary' in row) {
-    return expandBounds(computePolygonBounds(row.boundary), METERS_PER_MILE);
+    return computeHazardSearchBounds(row.boundary);
   }
-  if (!('point' in row) || row.deleted) {
-    return null;
-  }
-  const line = 'lineGeometry' in row ? row.lineGeometry : null;
-  return computeBounds([row.point, ...(line?.coordinates ?? [])]);
+  return 'point' in row && !row.deleted
+    ? computeHazardBounds({ lineGeometry: null, ...row })
+    : null;
 }
 
 /** The queryable columns of `entities`. */

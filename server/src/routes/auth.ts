@@ -61,19 +61,24 @@ export const authRoutes: RoutePlugin = async (app, { context }) => {
     },
   );
 
-  app.post(
-    '/auth/logout',
-    {
-      schema: {
-        summary: 'End this session and remove the shared position',
-        response: { 200: acknowledgementSchema },
+  app.register(async logoutScope => {
+    // HTTP clients label an empty POST with various content types, which the default parsers refuse.
+    logoutScope.removeAllContentTypeParsers();
+    logoutScope.addContentTypeParser('*', async () => undefined);
+    logoutScope.post(
+      '/auth/logout',
+      {
+        schema: {
+          summary: 'End this session and remove the shared position',
+          response: { 200: acknowledgementSchema },
+        },
       },
-    },
-    async request => {
-      await signOut(context, request.session);
-      return ACKNOWLEDGEMENT;
-    },
-  );
+      async request => {
+        await signOut(context, request.session);
+        return ACKNOWLEDGEMENT;
+      },
+    );
+  });
 
   app.get(
     '/me',

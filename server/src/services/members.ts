@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   emailSchema,
   EMPTY_MEMBER_PROFILE,
@@ -6,6 +5,7 @@ import {
   RefusalError,
   type Member,
 } from '@swathline/domain';
+import { v5 as createUuidV5 } from 'uuid';
 import type { ServiceContext } from '../context';
 import {
   findAccountsByEmail,
@@ -69,7 +69,8 @@ async function saveInvitedMember(
   }
   const member = await saveMember(store, {
     ...EMPTY_MEMBER_PROFILE,
-    id: randomUUID(),
+    // Deterministic, so a member whom a restore has lost gets the same id when invited again.
+    id: createUuidV5(email, operationId),
     changeSequence: 0,
     propertyTimestamps: {},
     ...accounts.find(account => account.member.operationId === operationId)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  isValidTimeZone,
   operationSchema,
   RefusalError,
   type Operation,
@@ -16,18 +17,14 @@ export type OperationInput = Pick<Operation, 'name' | 'timezone'> &
 
 /** Refuses abbreviations such as "CST", which are ambiguous about region and daylight saving. */
 function resolveTimeZone(timeZone: string): string {
-  try {
-    if (/\/|^UTC$/i.test(timeZone)) {
-      return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions()
-        .timeZone;
-    }
-  } catch {
-    // RangeError: refused below.
+  if (!/\/|^UTC$/i.test(timeZone) || !isValidTimeZone(timeZone)) {
+    throw new RefusalError(
+      'invalid_request',
+      `"${timeZone}" is not a time zone name. Use one such as America/Chicago.`,
+    );
   }
-  throw new RefusalError(
-    'invalid_request',
-    `"${timeZone}" is not a time zone name. Use one such as America/Chicago.`,
-  );
+  return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions()
+    .timeZone;
 }
 
 function parseOperation(values: Partial<Operation>): Operation {

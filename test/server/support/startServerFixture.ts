@@ -3,11 +3,13 @@ import { afterAll } from 'vitest';
 import { createLogger } from '../../../server/src/createLogger';
 import type { Invitation } from '../../../server/src/services/members';
 import { runWriteTransaction } from '../../../server/src/services/runWriteTransaction';
+import { executeSql } from '../../support/localPostgres';
 import {
   startTestServer,
   type TestMember,
 } from '../../support/startTestServer';
 import { ApiClient } from './ApiClient';
+import { waitUntil } from './waitUntil';
 
 export interface Caller extends TestMember {
   id: string;
@@ -62,6 +64,16 @@ export async function startServerFixture() {
     return text.match(/https:\/\/swathline\.test\/\w+\/(\w+)/)?.[1] ?? '';
   }
 
+  /** Resolves once a query waits for a row lock. */
+  const waitForBlockedQuery = () =>
+    waitUntil(async () => {
+      const blockedQueries = await executeSql(
+        server.database.url,
+        "select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'",
+      );
+      return blockedQueries.length > 0;
+    });
+
   const anonymous = new ApiClient(server.url);
   return {
     server,
@@ -70,5 +82,6 @@ export async function startServerFixture() {
     createCaller,
     createCrew,
     captureLinkToken,
+    waitForBlockedQuery,
   };
 }
