@@ -8,6 +8,7 @@ import {
   createLocalQueryClient,
   refetchOnDatabaseChange,
 } from './localQueryClient';
+import { SelectedDateProvider } from './SelectedDateContext';
 import {
   CurrentMemberContext,
   MemberServicesContext,
@@ -52,7 +53,7 @@ function IdentityProvider({ children }: { children: ReactNode }) {
   return (
     <OperationContext value={data.operation}>
       <CurrentMemberContext value={data.member}>
-        {children}
+        <SelectedDateProvider>{children}</SelectedDateProvider>
       </CurrentMemberContext>
     </OperationContext>
   );
