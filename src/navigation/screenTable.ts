@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
+import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEditorScreen';
+import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
 import { DeviceStatusScreen } from '../screens/settings/DeviceStatusScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -18,6 +20,8 @@ export const STACK_SCREENS: {
   [Name in keyof MemberStackParams]?: ComponentType<MemberScreenProps<Name>>;
 } = {
   DeviceStatus: DeviceStatusScreen,
+  OfflineAreaEditor: OfflineAreaEditorScreen,
+  OfflineAreas: OfflineAreasScreen,
   Profile: ProfileScreen,
   SyncStatus: SyncStatusScreen,
 };

@@ -1,4 +1,4 @@
-import type { OfflineAreaInput } from '@swathline/domain';
+import type { OfflineAreaInput, TileCatalog } from '@swathline/domain';
 import type { SqlExecutor, Transaction } from '../database/types';
 import { replaceTilePins } from './tilePinRepository';
 
@@ -6,8 +6,8 @@ export interface OfflineArea extends OfflineAreaInput {
   /** Also the owner id of the area's tile pins. */
   id: string;
   isPaused: boolean;
-  /** The catalog, as JSON, that the area's pins were computed from. */
-  pinnedCatalog: string | null;
+  /** The catalog that the area's pins were computed from. */
+  pinnedCatalog: TileCatalog | null;
 }
 
 /** In creation order. */
@@ -24,7 +24,7 @@ export async function findOfflineAreas(
     ...JSON.parse(row.input),
     id: row.id,
     isPaused: row.is_paused === 1,
-    pinnedCatalog: row.pinned_catalog,
+    pinnedCatalog: JSON.parse(row.pinned_catalog ?? 'null'),
   }));
 }
 
@@ -54,12 +54,12 @@ export async function updateOfflineAreaPause(
 export async function pinOfflineArea(
   transaction: Transaction,
   id: string,
-  pinnedCatalog: string,
+  pinnedCatalog: TileCatalog,
   tileKeys: readonly string[],
 ): Promise<void> {
   const rows = await transaction.execute(
     'UPDATE offline_areas SET pinned_catalog = ? WHERE id = ? RETURNING id',
-    [pinnedCatalog, id],
+    [JSON.stringify(pinnedCatalog), id],
   );
   if (rows.length > 0) {
     await replaceTilePins(transaction, id, tileKeys);

@@ -1,19 +1,20 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import { formatByteCount } from '../format';
+import { doBoundsIntersect } from '../geometry';
 import { LIMITS, nameSchema } from '../model';
 import {
   tileBoundsSchema,
-  tileLayerNameSchema,
+  TILE_LAYER_NAMES,
   tileZoomSchema,
   type TileCatalog,
 } from './tileCatalog';
 import { countTiles, getTileKey, getTilePyramid, listTiles } from './tileGrid';
-import { doBoundsIntersect } from '../geometry';
 
 export const offlineAreaInputSchema = z.object({
   name: nameSchema,
   bounds: tileBoundsSchema,
-  layerNames: z.array(tileLayerNameSchema),
+
   maxZoom: tileZoomSchema,
 });
 export type OfflineAreaInput = z.infer<typeof offlineAreaInputSchema>;
@@ -27,9 +28,9 @@ export interface AreaEstimate {
 
 function listAreaLayers(
   catalog: TileCatalog,
-  { bounds, layerNames, maxZoom }: AreaSelection,
+  { bounds, maxZoom }: AreaSelection,
 ) {
-  return layerNames.flatMap(layerName => {
+  return TILE_LAYER_NAMES.flatMap(layerName => {
     const info = catalog[layerName];
     return info && doBoundsIntersect(info.bounds, bounds)
       ? [{ layerName, info, tileRanges: getTilePyramid(info, bounds, maxZoom) }]
@@ -71,4 +72,20 @@ export function planAreaTiles(
     ({ layerName, tileRanges }) =>
       tileRanges.flatMap(listTiles).map(tile => getTileKey(layerName, tile)),
   );
+}
+
+/** Why an area cannot be downloaded, in the user's words; null when it can. */
+export function findAreaProblem(
+  { tileCount, byteCount, exceedsLimit }: AreaEstimate,
+  availableByteCount: number,
+): string | null {
+  if (tileCount === 0) {
+    return 'Your office’s maps do not cover this area. Move the map.';
+  }
+  if (exceedsLimit) {
+    return 'This area is too large. Zoom in, or choose less detail.';
+  }
+  return byteCount > availableByteCount
+    ? `This device has room for ${formatByteCount(availableByteCount)} of maps. Choose a smaller area or free some storage.`
+    : null;
 }

@@ -1,6 +1,6 @@
 import type { TileLayerName } from '@swathline/domain';
 import { compact } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { usePreference } from '../../hooks/usePreference';
 import { createThemedStyles } from '../../theme';
@@ -61,6 +61,15 @@ export function MapView({
     props.operationLayer ? view.viewport : null,
     props.operationLayer,
   );
+  const reportUncoveredBounds = useEffectEvent(() => {
+    if (view.viewport && size) {
+      props.onUncoveredBoundsChange?.(
+        getVisibleBounds(view.viewport, size, insets),
+      );
+    }
+  });
+  const layoutKey = JSON.stringify([size, insets]);
+  useEffect(() => reportUncoveredBounds(), [view.viewport, layoutKey]);
   const notices = compact([
     view.mode === 'follow' &&
       !ownPosition.point &&
@@ -84,10 +93,7 @@ export function MapView({
           onUserPan={view.releaseCamera}
           onViewportChange={viewport => {
             view.handleViewportChange(viewport);
-            props.onViewportChange?.(
-              viewport,
-              getVisibleBounds(viewport, size, insets),
-            );
+            props.onViewportChange?.(viewport);
           }}
           onPress={point => {
             view.stopFitting();

@@ -31,5 +31,7 @@ export interface MapViewProps {
   onPress?(point: LonLat, fieldId: string | null): void;
   onMarkerPress?(target: MarkerTarget, point: LonLat): void;
   onMarkerDragEnd?(target: MarkerTarget, point: LonLat): void;
-  onViewportChange?(viewport: MapViewport, uncoveredBounds: Bounds): void;
+  onViewportChange?(viewport: MapViewport): void;
+  /** Reports what is inside the `insets` of `renderFrame`. */
+  onUncoveredBoundsChange?(bounds: Bounds): void;
 }

@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/shallow';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { OfflineMapsRow } from '../offlineMaps/OfflineMapsRow';
 import { summarizeSyncStatus } from '../sync/summarizeSyncStatus';
 import { SectionCard } from '../ui';
 import { SettingsLinkRow } from './SettingsLinkRow';
@@ -16,6 +17,7 @@ export function DeviceSection() {
         labelColor={tone === 'danger' ? tone : undefined}
         detail={label}
       />
+      <OfflineMapsRow />
       <SettingsLinkRow
         route="DeviceStatus"
         icon="cellphone-cog"

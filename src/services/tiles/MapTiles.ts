@@ -117,8 +117,8 @@ export class MapTiles implements MemberService {
     return { result, cancel: () => controller.abort() };
   }
 
-  retryDownloads(): void {
-    void this.catalogUpdater.task.requestRun();
+  async retryDownloads(): Promise<void> {
+    await this.catalogUpdater.task.requestRun();
     this.scheduler.restartDownloads();
   }
 

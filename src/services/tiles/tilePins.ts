@@ -4,12 +4,14 @@ import {
   planRouteTiles,
   TILE_LAYER_NAMES,
   type RouteBounds,
+  type TileCatalog,
   type TileLayerName,
 } from '@swathline/domain';
-import { uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 import {
   findOfflineAreas,
   pinOfflineArea,
+  type OfflineArea,
 } from '../../repositories/offlineAreaRepository';
 import {
   getTileProgress,
@@ -26,6 +28,16 @@ function listServerLayers({ store }: TileContext) {
   });
 }
 
+/** A layer that the server has lost keeps its pins, so a configuration mistake cannot evict an area. */
+function getAreaCatalog(
+  { pinnedCatalog }: OfflineArea,
+  serverCatalog: TileCatalog | null,
+): TileCatalog {
+  const getLayer = (layerName: TileLayerName) =>
+    serverCatalog?.[layerName] ?? pinnedCatalog?.[layerName] ?? null;
+  return { satellite: getLayer('satellite'), sectional: getLayer('sectional') };
+}
+
 /** Pins the tiles of `routes`, and of each area that is new or was pinned for another catalog. */
 export async function updateTilePins(
   context: TileContext,
@@ -40,16 +52,12 @@ export async function updateTilePins(
   }
 
   const { serverCatalog } = store.getState();
-  const catalogJson = JSON.stringify(serverCatalog);
   for (const area of await findOfflineAreas(index)) {
-    // While the server lacks one of an area's layers, the existing pins protect that layer's tiles.
-    const canReplacePins =
-      area.pinnedCatalog === null ||
-      area.layerNames.every(layerName => serverCatalog?.[layerName]);
-    if (serverCatalog && canReplacePins && area.pinnedCatalog !== catalogJson) {
-      const tileKeys = planAreaTiles(serverCatalog, area);
+    const catalog = getAreaCatalog(area, serverCatalog);
+    if (!isEqual(catalog, area.pinnedCatalog)) {
+      const tileKeys = planAreaTiles(catalog, area);
       await index.runTransaction(transaction =>
-        pinOfflineArea(transaction, area.id, catalogJson, tileKeys),
+        pinOfflineArea(transaction, area.id, catalog, tileKeys),
       );
     }
   }

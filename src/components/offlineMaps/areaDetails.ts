@@ -1,0 +1,22 @@
+export const AREA_DETAILS = [
+  {
+    value: 'overview',
+    label: 'Overview',
+    description: 'Chart, and imagery of towns and sections',
+    maxZoom: 12,
+  },
+  {
+    value: 'standard',
+    label: 'Standard',
+    description: 'Chart, and imagery of fields and roads',
+    maxZoom: 15,
+  },
+  {
+    value: 'closeUp',
+    label: 'Close-up',
+    description: 'Chart, and imagery of buildings and tree lines',
+    maxZoom: 17,
+  },
+] as const;
+
+export type AreaDetailName = (typeof AREA_DETAILS)[number]['value'];

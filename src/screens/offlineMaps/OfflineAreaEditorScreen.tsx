@@ -1,0 +1,80 @@
+import {
+  estimateArea,
+  findAreaProblem,
+  type AreaSelection,
+  type Bounds,
+} from '@swathline/domain';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { MapView } from '../../components/map';
+import {
+  AREA_DETAILS,
+  type AreaDetailName,
+} from '../../components/offlineMaps/areaDetails';
+import { AreaEstimateCard } from '../../components/offlineMaps/AreaEstimateCard';
+import { AreaFrame } from '../../components/offlineMaps/AreaFrame';
+import { AreaNameSheet } from '../../components/offlineMaps/AreaNameSheet';
+import { buildAreaFeatures } from '../../components/offlineMaps/buildAreaFeatures';
+import { useTileStorageUsage } from '../../components/offlineMaps/useTileStorageUsage';
+import { FooterButton, Screen } from '../../components/ui';
+import { useMemberServices } from '../../context/SessionContext';
+import type { MemberScreenProps } from '../../navigation/useAppNavigation';
+
+export function OfflineAreaEditorScreen({
+  navigation,
+}: MemberScreenProps<'OfflineAreaEditor'>) {
+  const { serverCatalog, areas } = useStore(useMemberServices().mapTiles.store);
+  const availableByteCount =
+    useTileStorageUsage().data?.availableByteCount ?? Infinity;
+  const [bounds, setBounds] = useState<Bounds | null>(null);
+  const [detailName, setDetailName] = useState<AreaDetailName>('standard');
+  const [confirmedSelection, setConfirmedSelection] =
+    useState<AreaSelection | null>(null);
+
+  const detail = AREA_DETAILS.find(({ value }) => value === detailName)!;
+  const selection = bounds && { bounds, maxZoom: detail.maxZoom };
+  const estimate =
+    serverCatalog && selection && estimateArea(serverCatalog, selection);
+  const problem = estimate && findAreaProblem(estimate, availableByteCount);
+
+  return (
+    <Screen
+      title="Download an area"
+      subtitle="Move the map to fill the frame"
+      isScrollable={false}
+      footer={
+        <FooterButton
+          icon="download"
+          label="Download this area"
+          disabled={!estimate || problem !== null}
+          onPress={() => setConfirmedSelection(selection)}
+        />
+      }
+    >
+      <MapView
+        features={[buildAreaFeatures(areas ?? [])]}
+        fitLabel="Show all fields"
+        operationLayer={{ isEmphasized: true }}
+        renderFrame={insets => <AreaFrame {...insets} />}
+        onUncoveredBoundsChange={setBounds}
+        footer={
+          <AreaEstimateCard
+            bounds={bounds}
+            estimate={estimate}
+            problem={problem}
+            detail={detail}
+            onDetailChange={setDetailName}
+          />
+        }
+      />
+      {confirmedSelection && (
+        <AreaNameSheet
+          selection={confirmedSelection}
+          defaultName={`Area ${(areas?.length ?? 0) + 1}`}
+          onQueued={navigation.goBack}
+          onDismiss={() => setConfirmedSelection(null)}
+        />
+      )}
+    </Screen>
+  );
+}
