@@ -22,15 +22,21 @@ export function MarkerCanvas({
     <View
       style={[styles.canvas, { transform: [{ rotate: `${rotationDeg}deg` }] }]}
     >
-      <Svg width={MARKER_SIZE_PX} height={MARKER_SIZE_PX} viewBox={VIEW_BOX}>
-        {children}
-      </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.symbol]}>{symbol}</View>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={MARKER_SIZE_PX} height={MARKER_SIZE_PX} viewBox={VIEW_BOX}>
+          {children}
+        </Svg>
+      </View>
+      <View>{symbol}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: MARKER_SIZE_PX, height: MARKER_SIZE_PX },
-  symbol: { alignItems: 'center', justifyContent: 'center' },
+  canvas: {
+    width: MARKER_SIZE_PX,
+    height: MARKER_SIZE_PX,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

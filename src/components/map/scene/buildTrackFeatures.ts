@@ -24,12 +24,17 @@ export function buildTrackFeatures({
       rings,
       strokeColor: TRANSPARENT,
       strokeWidth: 0,
-      fillColor: applyOpacity(MAP_COLORS.swath, 0.62),
+      fillColor: applyOpacity(MAP_COLORS.swath, 0.75),
     })),
     polylines: trackLines.flatMap(({ id, points }) =>
       addLineCasing(
-        { id: `track:${id}`, points, color: MAP_COLORS.lightCasing, width: 1 },
-        applyOpacity(MAP_COLORS.darkCasing, 0.5),
+        {
+          id: `track:${id}`,
+          points,
+          color: MAP_COLORS.lightCasing,
+          width: 0.75,
+        },
+        applyOpacity(MAP_COLORS.darkCasing, 0.35),
       ),
     ),
   };
