@@ -9,14 +9,18 @@ export function createDeviceFetch(simulator: DeviceSimulator) {
   async function transmitBody(
     message: Request | Response,
     signal: AbortSignal,
-  ): Promise<void> {
-    const { size } = await message.clone().blob();
+  ): Promise<ArrayBuffer | null> {
+    const body = await message.clone().arrayBuffer();
     if (simulator.getState().isSlowLink) {
-      await delay(SLOW_LINK_LATENCY_MS + size / SLOW_LINK_BYTES_PER_MS, {
-        signal,
-      });
+      await delay(
+        SLOW_LINK_LATENCY_MS + body.byteLength / SLOW_LINK_BYTES_PER_MS,
+        {
+          signal,
+        },
+      );
     }
     signal.throwIfAborted();
+    return message.body && body;
   }
 
   return async (
@@ -34,8 +38,13 @@ export function createDeviceFetch(simulator: DeviceSimulator) {
     const unsubscribe = simulator.store.subscribe(abortIfOffline);
     abortIfOffline();
     try {
-      await transmitBody(request, signal);
-      const response = await fetch(request, { signal, cache: 'no-store' });
+      // Buffered, because axios streams a body to report progress and Chromium refuses that over HTTP/1.1.
+      const body = await transmitBody(request, signal);
+      const response = await fetch(request, {
+        body,
+        signal,
+        cache: 'no-store',
+      });
       await transmitBody(response, signal);
       return response;
     } catch (error) {
