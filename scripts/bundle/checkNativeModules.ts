@@ -5,7 +5,12 @@ import { runReactNativeCli } from './runCommand';
 
 const packageSchema = z.object({
   dependencies: z.record(z.string(), z.string()).default({}),
-  codegenConfig: z.object({ name: z.string().optional() }).optional(),
+  codegenConfig: z
+    .object({
+      name: z.string().optional(),
+      includesGeneratedCode: z.boolean().optional(),
+    })
+    .optional(),
 });
 
 const autolinkingSchema = z.object({
@@ -52,10 +57,12 @@ export function checkNativeModules(
     if (!dependencies[name]?.platforms[platform]) {
       return `${name} is not autolinked`;
     }
-    const specName = readPackage(join('node_modules', name)).codegenConfig
-      ?.name;
+    const { name: specName, includesGeneratedCode } =
+      readPackage(join('node_modules', name)).codegenConfig ?? {};
     const isSpecMissing =
-      specName && !generatedPaths.some(path => path.includes(specName));
+      specName &&
+      !includesGeneratedCode &&
+      !generatedPaths.some(path => path.includes(specName));
     return isSpecMissing ? `codegen produced no ${specName} for ${name}` : [];
   });
 }

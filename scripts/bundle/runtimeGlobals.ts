@@ -9,11 +9,11 @@ const HERMES_GLOBALS = `
 
 const REACT_NATIVE_GLOBALS = `
   AbortController AbortSignal Blob CustomEvent DOMException ErrorUtils Event EventTarget File
-  FileReader FormData HTMLElement Headers Node Request Response URL URLSearchParams WebSocket XMLHttpRequest
-  RN$Bridgeless __DEV__ __d __r alert cancelAnimationFrame cancelIdleCallback clearImmediate
-  clearInterval clearTimeout console fetch global nativePerformanceNow navigator
-  performance process queueMicrotask regeneratorRuntime requestAnimationFrame requestIdleCallback self
-  setImmediate setInterval setTimeout structuredClone window`;
+  FileReader FormData HTMLElement Headers Node Request Response URL URLSearchParams WebSocket
+  XMLHttpRequest RN$Bridgeless __DEV__ __d __r alert cancelAnimationFrame cancelIdleCallback
+  clearImmediate clearInterval clearTimeout console fetch global nativePerformanceNow navigator
+  performance process queueMicrotask requestAnimationFrame requestIdleCallback self setImmediate
+  setInterval setTimeout structuredClone window`;
 
 export const RUNTIME_GLOBALS: ReadonlySet<string> = new Set(
   `${HERMES_GLOBALS} ${REACT_NATIVE_GLOBALS}`.trim().split(/\s+/),
