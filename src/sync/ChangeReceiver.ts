@@ -62,12 +62,10 @@ export class ChangeReceiver {
     return this.liveTask.requestRun();
   }
 
-  /** Replaces a socket that is down, which skips its reconnection delay. */
+  /** Replaces any socket: after a network change or a suspension, a dead one looks connected until its ping times out. */
   connectSocket(): void {
-    if (this.isSocketConnected) {
-      return;
-    }
     this.closeSocket();
+    this.isSocketConnected = false;
     this.disconnectedPollCount = 0;
     this.closeSocket = this.context.adapters.networkTransport.connectSocket(
       this.sessionToken,
