@@ -1,6 +1,7 @@
 import { DRAFT_STATEMENTS } from './schema/drafts';
 import { ENTITY_STATEMENTS } from './schema/entities';
 import { SYNC_STATEMENTS } from './schema/sync';
+import { TRACK_POINT_STATEMENTS } from './schema/trackPoints';
 import type { LocalDatabase } from './types';
 
 /** SQL statements, one per element. */
@@ -8,7 +9,12 @@ export type Migration = readonly string[];
 
 /** Migration N takes `user_version` from N to N + 1. A released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
-  [...ENTITY_STATEMENTS, ...SYNC_STATEMENTS, ...DRAFT_STATEMENTS],
+  [
+    ...ENTITY_STATEMENTS,
+    ...SYNC_STATEMENTS,
+    ...DRAFT_STATEMENTS,
+    ...TRACK_POINT_STATEMENTS,
+  ],
 ];
 
 /** `user_version` commits with the statements, so a kill cannot make a migration run twice. */

@@ -1,9 +1,9 @@
 import { recordContentSchema, timestampSchema } from '@swathline/domain';
-import { maxBy } from 'es-toolkit';
+import { compact, maxBy, pick } from 'es-toolkit';
 import type { z } from 'zod';
 import type { SqlExecutor, Transaction } from '../database/types';
 import { findDraft, saveDraft, type DraftKind } from './draftRepository';
-import { selectRows } from './entityRepository';
+import { findLatestRecord } from './latestRecordRepository';
 
 const enteredWeatherSchema = recordContentSchema
   .pick({ windMph: true, windDir: true })
@@ -36,20 +36,13 @@ export async function findLastWeather(
   memberId: string,
 ): Promise<EnteredWeather | null> {
   const storedWeather = await findDraft(executor, LAST_WEATHER, memberId);
-  const records = await selectRows(
-    executor,
-    'record',
-    `WHERE completed_by = ? AND data ->> 'voiding' IS NULL ORDER BY start_at DESC LIMIT 1`,
-    [memberId],
-  );
-  const candidates = [
-    ...(storedWeather ? [storedWeather] : []),
-    ...records.map(({ windMph, windDir, tempF, endAt, createdAt }) => ({
-      windMph,
-      windDir,
-      tempF,
-      enteredAt: Math.min(endAt, createdAt),
-    })),
-  ];
+  const record = await findLatestRecord(executor, memberId);
+  const candidates = compact([
+    storedWeather,
+    record && {
+      ...pick(record, ['windMph', 'windDir', 'tempF']),
+      enteredAt: Math.min(record.endAt, record.createdAt),
+    },
+  ]);
   return maxBy(candidates, weather => weather.enteredAt) ?? null;
 }

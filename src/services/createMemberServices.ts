@@ -2,6 +2,7 @@ import { createJobNotifier } from './createJobNotifier';
 import { createMemberCore, type MemberOptions } from './createMemberCore';
 import { LocationService } from './location';
 import { combineServices } from './memberLifecycle';
+import { TrackRecorder } from './recording/TrackRecorder';
 import { MapTiles } from './tiles/MapTiles';
 
 /** The composition root of a signed-in member. Only the session manager calls `lifecycle`. */
@@ -13,12 +14,20 @@ export async function createMemberServices(options: MemberOptions) {
     onTick: core.runDueTimers,
   });
   const mapTiles = new MapTiles(core);
+  const trackRecorder = new TrackRecorder(core, locationService);
   return {
     ...core,
     locationService,
     mapTiles,
+    trackRecorder,
     lifecycle: combineServices(
-      [coreService, locationService, createJobNotifier(core), mapTiles],
+      [
+        coreService,
+        locationService,
+        trackRecorder,
+        createJobNotifier(core),
+        mapTiles,
+      ],
       core.adapters.errorLog,
     ),
   };

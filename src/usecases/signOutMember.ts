@@ -1,5 +1,6 @@
 import { RefusalError } from '@swathline/domain';
 import type { AppServices } from '../services/createAppServices';
+import { listDraftsToFinish } from '../repositories/recordDraftRepository';
 import {
   countOpenTracks,
   countUnsentWork,
@@ -17,6 +18,12 @@ const SIGN_OUT_CHECKS: readonly SignOutCheck[] = [
     message: 'A recording is still open. Stop it first.',
     isBlocking: async ({ database, memberId }) =>
       (await countOpenTracks(database, memberId)) > 0,
+  },
+  {
+    message:
+      'You have records to finish. Save or discard them from Today first.',
+    isBlocking: async ({ database }) =>
+      (await listDraftsToFinish(database)).length > 0,
   },
   {
     message:

@@ -1,9 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { convertToAcres, simplifyLine } from '../geometry';
-import type { LonLat, Polygon, TrackPoint } from '../model';
+import type { LonLat, Polygon } from '../model';
 import { CoverageRaster } from './CoverageRaster';
 import { findSprayedPasses, splitTrackAtGaps } from './splitTrack';
 import { SwathClipper, uniteRegions, type Region } from './SwathClipper';
+import type { TrackLogPoint } from './trackLog';
 
 /** Only the newest fixes, at most this many, are processed again for each snapshot. */
 const CHUNK_POINT_COUNT = 20;
@@ -53,7 +54,7 @@ export class LiveCoverage {
   private readonly swathWidthFt: number | null;
   private readonly chunks: Chunk[] = [];
   private nextChunkId = 0;
-  private recentPoints: TrackPoint[] = [];
+  private recentPoints: TrackLogPoint[] = [];
   private settled: CoverageShapes = { trackLines: [], swaths: [] };
   private hasSprayed = false;
 
@@ -63,7 +64,7 @@ export class LiveCoverage {
     this.swathWidthFt = swathWidthFt;
   }
 
-  addPoint(point: TrackPoint): void {
+  addPoint(point: TrackLogPoint): void {
     this.hasSprayed ||= point.spraying;
     if (this.recentPoints.length > CHUNK_POINT_COUNT) {
       this.settleRecentPoints(point);
@@ -87,7 +88,7 @@ export class LiveCoverage {
     };
   }
 
-  private computeRegion(points: TrackPoint[]): Region {
+  private computeRegion(points: TrackLogPoint[]): Region {
     return this.swathWidthFt
       ? this.clipper.clipToBoundary(
           this.clipper.bufferPasses(
@@ -108,16 +109,14 @@ export class LiveCoverage {
         id: `${idPrefix}-line-${index}`,
         points,
       })),
-      swaths: this.clipper
-        .convertToPolygons(region)
-        .map((polygon, index) => ({
-          id: `${idPrefix}-swath-${index}`,
-          rings: polygon.coordinates,
-        })),
+      swaths: this.clipper.convertToPolygons(region).map((polygon, index) => ({
+        id: `${idPrefix}-swath-${index}`,
+        rings: polygon.coordinates,
+      })),
     };
   }
 
-  private settleRecentPoints(nextPoint: TrackPoint): void {
+  private settleRecentPoints(nextPoint: TrackLogPoint): void {
     // Each chunk sees the adjacent chunk's fix as not spraying, so both swaths end at the same midpoint.
     const points = this.recentPoints;
     const region = this.computeRegion([
