@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING, type ColorName } from '../../../theme';
@@ -43,11 +44,14 @@ export function SectionRow({
   trailing,
   ...contentProps
 }: SectionRowProps) {
+  const { label, detail, value, valueDetail, badge } = contentProps;
+  const rowText = compact([label, detail, value, valueDetail]).join(' ');
   const content = <SectionRowContent {...contentProps} />;
   return (
     <Row>
       {onPress ? (
         <PressableSurface
+          aria-label={badge ? undefined : rowText}
           onPress={onPress}
           style={[styles.main, styles.pressable]}
         >

@@ -1,0 +1,9 @@
+export {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native/pure';
+export * from './actions';
+export * from './renderApp';

@@ -1,0 +1,24 @@
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { cleanup, configure } from '@testing-library/react-native/pure';
+import { format } from 'node:util';
+import { disposeDevices } from './renderApp';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const consoleMessages: string[] = [];
+
+beforeEach(() => {
+  // The real services update screens at their own pace, outside any act() scope.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  for (const level of ['error', 'warn'] as const) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(async () => {
+  await cleanup();
+  const loggedErrors = disposeDevices();
+  expect([...consoleMessages.splice(0), ...loggedErrors]).toEqual([]);
+});
