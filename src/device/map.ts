@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 export interface MapTileLayer {
   /** FileStorage path. */
   directoryPath: string;
-  /** Above this zoom, and where a tile is missing, an ancestor up to four levels higher is scaled. Otherwise the map is grey. */
+  /** Above this zoom, and where a tile is missing, an ancestor up to three levels higher is scaled. Otherwise the map is grey. */
   maxNativeZoom: number;
   /** A change makes the renderer read the files again. */
   revision: number;
