@@ -236,6 +236,11 @@ test('no value of any property of the other JSON bodies causes a server error', 
   }
 });
 
+test('/openapi.json describes the properties of push items', async () => {
+  const { content } = await api.get('/openapi.json');
+  expect(`${content}`).toMatch(/"baseVersion".*"reviewedRevision"/);
+});
+
 const MALFORMED_BODIES: RequestOptions[] = [
   {},
   ...['', '{', 'null', '[]', '"text"', '{"items":[1]}', '['.repeat(50_000)].map(

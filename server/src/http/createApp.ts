@@ -26,7 +26,13 @@ const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 const INACTIVITY_TIMEOUT_MS = 120_000;
 
 function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
-  sendRefusal(reply, toRefusal(error, request));
+  const refusal = toRefusal(error, request);
+  if (refusal.code === 'payload_too_large') {
+    // Fastify would close the connection, and a client that is still sending would see a reset instead of the refusal.
+    reply.removeHeader('connection');
+    request.raw.unpipe().resume();
+  }
+  sendRefusal(reply, refusal);
 }
 
 /** Logs the route pattern and never the URL, because the path of an e-mailed link contains its token. */

@@ -2,8 +2,8 @@ import type { MultipartFile } from '@fastify/multipart';
 import { RefusalError } from '@swathline/domain';
 import { mapValues, noop } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { describeRequestBody } from './describeRequestBody';
 
 /** Reports an incomplete or oversized part as a refusal, distinct from an error of the consumer. */
 async function* readFileChunks(file: MultipartFile['file']) {
@@ -48,17 +48,10 @@ export async function readMultipartUpload<Parameters, Result>(
   }
 }
 
-/** A route's `swaggerTransform`: a streamed body cannot be declared as `schema.body`, which Fastify would validate. */
-export function describeMultipartBody(
-  parametersSchema: z.ZodObject,
-): typeof jsonSchemaTransform {
-  return route =>
-    jsonSchemaTransform({
-      ...route,
-      schema: {
-        ...route.schema,
-        consumes: ['multipart/form-data'],
-        body: parametersSchema.extend({ file: z.file() }),
-      },
-    });
+/** The `config.swaggerTransform` of a route that calls `readMultipartUpload`. */
+export function describeMultipartBody(parametersSchema: z.ZodObject) {
+  return describeRequestBody(
+    'multipart/form-data',
+    parametersSchema.extend({ file: z.file() }),
+  );
 }

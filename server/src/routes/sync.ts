@@ -1,10 +1,14 @@
 import {
   LIMITS,
+  mutationSchema,
+  PAYLOAD_SCHEMAS,
   pullQuerySchema,
   pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
 } from '@swathline/domain';
+import { z } from 'zod';
+import { describeRequestBody } from '../http/describeRequestBody';
 import { sendJsonText } from '../http/replies';
 import { pullChanges } from '../services/pullChanges';
 import { pushMutations } from '../services/pushMutations';
@@ -12,6 +16,18 @@ import type { RoutePlugin } from './types';
 
 /** Allows for the separators and `lastWrite` around items that total LIMITS.pushBatchBytes. */
 const PUSH_ENVELOPE_BYTES = 1024;
+
+/** For OpenAPI only; `pushMutations` validates each item separately. */
+const documentedPushRequestSchema = pushRequestSchema.extend({
+  items: z
+    .union(
+      Object.entries(PAYLOAD_SCHEMAS).map(([entity, payload]) =>
+        mutationSchema.extend({ entity: z.literal(entity), payload }),
+      ),
+    )
+    .array()
+    .max(LIMITS.pushBatchItems),
+});
 
 export const syncRoutes: RoutePlugin = async (app, { context }) => {
   app.get(
@@ -30,6 +46,12 @@ export const syncRoutes: RoutePlugin = async (app, { context }) => {
   app.post(
     '/sync/push',
     {
+      config: {
+        swaggerTransform: describeRequestBody(
+          'application/json',
+          documentedPushRequestSchema,
+        ),
+      },
       bodyLimit: LIMITS.pushBatchBytes + PUSH_ENVELOPE_BYTES,
       schema: {
         summary: 'Apply a batch of mutations',
