@@ -1,5 +1,6 @@
 import { DRAFT_STATEMENTS } from './schema/drafts';
 import { ENTITY_STATEMENTS } from './schema/entities';
+import { JOB_ACKNOWLEDGEMENT_STATEMENTS } from './schema/jobAcknowledgements';
 import { SYNC_STATEMENTS } from './schema/sync';
 import { TRACK_POINT_STATEMENTS } from './schema/trackPoints';
 import type { LocalDatabase } from './types';
@@ -13,6 +14,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...ENTITY_STATEMENTS,
     ...SYNC_STATEMENTS,
     ...DRAFT_STATEMENTS,
+    ...JOB_ACKNOWLEDGEMENT_STATEMENTS,
     ...TRACK_POINT_STATEMENTS,
   ],
 ];

@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
+import { JobDetailScreen } from '../screens/job/JobDetailScreen';
 import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEditorScreen';
 import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
 import { DeviceStatusScreen } from '../screens/settings/DeviceStatusScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import type { MemberStackParams, TabParams } from './routeParams';
 import type { MemberScreenProps, TabScreenProps } from './useAppNavigation';
 
@@ -14,12 +16,14 @@ export const TAB_SCREENS: {
   [Name in keyof TabParams]?: ComponentType<TabScreenProps<Name>>;
 } = {
   Settings: SettingsScreen,
+  Today: TodayScreen,
 };
 
 export const STACK_SCREENS: {
   [Name in keyof MemberStackParams]?: ComponentType<MemberScreenProps<Name>>;
 } = {
   DeviceStatus: DeviceStatusScreen,
+  JobDetail: JobDetailScreen,
   OfflineAreaEditor: OfflineAreaEditorScreen,
   OfflineAreas: OfflineAreasScreen,
   Profile: ProfileScreen,

@@ -46,6 +46,7 @@ async function findRowsPerBounds<Name extends 'hazard' | 'obstacle'>(
 export async function findNearbyHazardsByFieldId(
   executor: SqlExecutor,
   fields: readonly Pick<Field, 'id' | 'boundary'>[],
+  windFromDeg: number | null = null,
 ): Promise<Map<string, NearbyHazard[]>> {
   const fieldIds = fields.map(field => field.id);
   const boundsList = fields.map(field =>
@@ -67,6 +68,7 @@ export async function findNearbyHazardsByFieldId(
           hazard => hazard.id,
         ),
         obstacles: obstacles[index],
+        windFromDeg,
       }),
     ]),
   );

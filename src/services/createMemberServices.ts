@@ -1,3 +1,4 @@
+import { createJobChangeTracker } from './createJobChangeTracker';
 import { createJobNotifier } from './createJobNotifier';
 import { createMemberCore, type MemberOptions } from './createMemberCore';
 import { LocationService } from './location';
@@ -15,8 +16,10 @@ export async function createMemberServices(options: MemberOptions) {
   });
   const mapTiles = new MapTiles(core);
   const trackRecorder = new TrackRecorder(core, locationService);
+  const jobChangeTracker = createJobChangeTracker(core);
   return {
     ...core,
+    jobChangeTracker,
     locationService,
     mapTiles,
     trackRecorder,
@@ -26,6 +29,7 @@ export async function createMemberServices(options: MemberOptions) {
         locationService,
         trackRecorder,
         createJobNotifier(core),
+        jobChangeTracker,
         mapTiles,
       ],
       core.adapters.errorLog,

@@ -59,6 +59,12 @@ export interface HazardCandidates {
   windFromDeg?: number | null;
 }
 
+export function isDriftSensitive(entry: NearbyHazard): boolean {
+  return (
+    entry.kind === 'hazard' && DRIFT_SENSITIVE_TYPES.includes(entry.hazard.type)
+  );
+}
+
 function getHazardPath(hazard: HazardGeometry): LonLat[] {
   return hazard.lineGeometry?.coordinates ?? [hazard.point];
 }

@@ -1,1 +1,6 @@
+export * from './dayProgress';
+export * from './describeEntryRestrictions';
+export * from './describeNearbyHazard';
+export * from './jobAcknowledgement';
+export * from './jobActions';
 export * from './jobDetails';

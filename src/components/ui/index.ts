@@ -48,6 +48,7 @@ export * from './layout/Stack';
 export * from './layout/TitleBar';
 export * from './layout/TwoPaneLayout';
 export * from './layout/useContentStyle';
+export * from './layout/useShowMore';
 export * from './Logo';
 export * from './overlays/ActionSheet';
 export * from './overlays/ConfirmDialog';

@@ -41,6 +41,7 @@ export const ENTITY_STATEMENTS = [
   defineEntityTable('hazards', ['field_id TEXT NOT NULL', DELETED, ...BOUNDS]),
   'CREATE INDEX hazards_by_field ON hazards (field_id)',
   'CREATE INDEX hazards_by_bounds ON hazards (south, north, west, east)',
+  'CREATE INDEX hazards_by_latitude_span ON hazards (north - south)',
 
   defineEntityTable('obstacles', [DELETED, ...BOUNDS]),
   'CREATE INDEX obstacles_by_bounds ON obstacles (south, north, west, east)',

@@ -1,0 +1,96 @@
+import {
+  isDriftSensitive,
+  NO_HAZARDS_LABEL,
+  type Field,
+} from '@swathline/domain';
+import { StyleSheet } from 'react-native';
+import type {
+  BriefingData,
+  FieldBriefing,
+} from '../../repositories/briefingRepository';
+import { SPACING } from '../../theme';
+import {
+  AppText,
+  Column,
+  QueryView,
+  SectionCard,
+  SectionRow,
+  useShowMore,
+} from '../ui';
+import { useEntryRestrictions } from './useEntryRestrictions';
+import { HazardRow } from './HazardRow';
+import { useBriefing } from './useBriefing';
+import { WindRow } from './WindRow';
+
+const INITIAL_FIELD_COUNT = 6;
+
+/** What is in and around each of `fields`. It informs, and never states that spraying is safe. */
+export function Briefing({ fields }: { fields: readonly Pick<Field, 'id'>[] }) {
+  return (
+    <QueryView query={useBriefing(fields)}>
+      {briefing => <BriefingCard {...briefing} />}
+    </QueryView>
+  );
+}
+
+function BriefingCard({ weather, fields }: BriefingData) {
+  const { visibleItems, showMoreButton } = useShowMore(
+    fields,
+    INITIAL_FIELD_COUNT,
+    'field',
+  );
+  const hazards = fields.flatMap(briefing => briefing.hazards);
+  return (
+    <SectionCard
+      title="Hazards"
+      tone={hazards.length > 0 ? 'danger' : undefined}
+    >
+      {visibleItems.map(briefing => (
+        <FieldSection
+          key={briefing.field.id}
+          {...briefing}
+          showsName={fields.length > 1}
+        />
+      ))}
+      {showMoreButton}
+      {hazards.some(isDriftSensitive) && <WindRow weather={weather} />}
+    </SectionCard>
+  );
+}
+
+function FieldSection({
+  field,
+  hazards,
+  applications,
+  showsName,
+}: FieldBriefing & { showsName: boolean }) {
+  const restrictions = useEntryRestrictions(applications);
+  return (
+    <Column gap="none">
+      {showsName && (
+        <AppText variant="label" color="secondary" style={styles.fieldName}>
+          {field.name}
+        </AppText>
+      )}
+      {hazards.map(hazard => (
+        <HazardRow key={hazard.id} hazard={hazard} />
+      ))}
+      {hazards.length === 0 && (
+        <SectionRow
+          icon="map-marker-question-outline"
+          label={NO_HAZARDS_LABEL}
+        />
+      )}
+      {restrictions.map(text => (
+        <SectionRow
+          key={text}
+          icon="hand-back-right"
+          label={text}
+          labelColor="warning"
+        />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ fieldName: { paddingTop: SPACING.gap } });

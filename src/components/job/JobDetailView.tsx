@@ -1,0 +1,58 @@
+import { isStopFlown, type JobDetails } from '@swathline/domain';
+import { compact, sortBy } from 'es-toolkit';
+import { Briefing } from '../briefing/Briefing';
+import { AppText, JobStatusPill, Screen, SectionCard } from '../ui';
+import { JobChangeNotices } from './JobChangeNotices';
+import { JobFieldsSection } from './JobFieldsSection';
+import { JobInfoSection } from './JobInfoSection';
+import { JobMap } from './JobMap';
+import { JobMixSection } from './JobMixSection';
+import { JobStateBanner } from './JobStateBanner';
+import { JobStats } from './JobStats';
+import { PrimaryWorkButton, WorkStatusButton } from './JobWorkButtons';
+
+/** "Cedar Bend Ag · Corn · Stop 2" */
+function formatSubtitle({ job, stops }: JobDetails): string {
+  const firstNumber = stops[0]?.stopNumber;
+  const stopText =
+    stops.length > 1
+      ? `Stops ${firstNumber}–${stops.at(-1)?.stopNumber}`
+      : `Stop ${firstNumber}`;
+  return compact([job.customer, job.crop, firstNumber && stopText]).join(' · ');
+}
+
+/** A whole screen, or the pane beside a tablet's list. Rendering it sends no "seen" receipt. */
+export function JobDetailView({ details }: { details: JobDetails }) {
+  const { job, title, stops } = details;
+  const hasStops = stops.length > 0;
+  const briefingFields = sortBy(stops, [stop => Number(isStopFlown(stop))]).map(
+    stop => stop.field,
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={formatSubtitle(details)}
+      right={<JobStatusPill status={job.status} />}
+      footer={
+        <>
+          <WorkStatusButton job={job} />
+          <PrimaryWorkButton details={details} />
+        </>
+      }
+    >
+      <JobChangeNotices jobId={job.id} />
+      <JobStateBanner details={details} />
+      <JobStats details={details} />
+      {hasStops && <Briefing fields={briefingFields} />}
+      {job.notes ? (
+        <SectionCard title="Notes" layout="content">
+          <AppText selectable>{job.notes}</AppText>
+        </SectionCard>
+      ) : null}
+      <JobMixSection details={details} />
+      {hasStops && <JobFieldsSection details={details} />}
+      {hasStops && <JobMap details={details} />}
+      <JobInfoSection details={details} />
+    </Screen>
+  );
+}
