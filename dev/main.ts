@@ -17,5 +17,8 @@ if (deviceName === null) {
   renderHarness(container, environment);
 } else {
   const { bootDevice } = await import('./device/bootDevice');
-  await bootDevice(container, environment, deviceName);
+  await bootDevice(container, environment, deviceName).catch((error: Error) => {
+    container.textContent = `The device did not start: ${error.message}`;
+    throw error;
+  });
 }

@@ -2,7 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type { DirectoryEntry, FileStorage } from '../../src/device';
 import type { DeviceSimulator } from '../simulator/DeviceSimulator';
 import { FREE_BYTE_COUNTS } from '../simulator/deviceState';
-import { getDirectory, getFileHandle, ignoreNotFound, splitPath } from './opfs';
+import { getDirectory, ignoreNotFound, splitPath } from './opfs';
 
 export interface BrowserFileStorage extends FileStorage {
   readBlob(path: string): Promise<Blob>;
@@ -22,8 +22,31 @@ export function createFileStorage(
     return `${simulator.storagePath}/files/${path}`;
   }
 
+  // Each path segment costs one call to the browser process, and a job has hundreds of tiles.
+  const directoryCache = new Map<string, FileSystemDirectoryHandle>();
+
+  async function locateEntry(
+    path: string,
+    options?: FileSystemGetDirectoryOptions,
+  ) {
+    const [directoryPath, name] = splitPath(resolvePath(path));
+    const directory =
+      directoryCache.get(directoryPath) ??
+      (await getDirectory(directoryPath, options));
+    directoryCache.set(directoryPath, directory);
+    return { directory, name };
+  }
+
+  async function getFileHandle(
+    path: string,
+    options?: FileSystemGetFileOptions,
+  ): Promise<FileSystemFileHandle> {
+    const { directory, name } = await locateEntry(path, options);
+    return directory.getFileHandle(name, options);
+  }
+
   const openFile = async (path: string) =>
-    (await getFileHandle(resolvePath(path))).getFile();
+    (await getFileHandle(path)).getFile();
   const readFile = async (path: string) =>
     new Uint8Array(await (await openFile(path)).arrayBuffer());
   // An OPFS File becomes unreadable once its path is written or removed, so the bytes are copied.
@@ -33,19 +56,24 @@ export function createFileStorage(
     if (blob.size > getFreeByteCount()) {
       throw new Error(`ENOSPC: no space left on device, write ${path}`);
     }
-    const handle = await getFileHandle(resolvePath(path), { create: true });
+    const handle = await getFileHandle(path, { create: true });
     const stream = await handle.createWritable();
     await stream.write(blob);
     await stream.close();
   }
 
   async function removePath(path: string): Promise<void> {
-    const [directoryPath, name] = splitPath(resolvePath(path));
     await ignoreNotFound(
-      getDirectory(directoryPath).then(directory =>
+      locateEntry(path).then(({ directory, name }) =>
         directory.removeEntry(name, { recursive: true }),
       ),
     );
+    const removedPrefix = `${resolvePath(path)}/`;
+    for (const directoryPath of directoryCache.keys()) {
+      if (directoryPath.startsWith(removedPrefix)) {
+        directoryCache.delete(directoryPath);
+      }
+    }
   }
 
   return {
@@ -60,8 +88,10 @@ export function createFileStorage(
     // The browser build has no app package.
     copyBundledAsset: async () => false,
     async moveFile(sourcePath, targetPath) {
-      await writeBlob(targetPath, await readBlob(sourcePath));
-      await removePath(sourcePath);
+      const { directory, name } = await locateEntry(targetPath, {
+        create: true,
+      });
+      await (await getFileHandle(sourcePath)).move(directory, name);
     },
     getByteLength: async path =>
       (await ignoreNotFound(openFile(path)))?.size ?? null,

@@ -1,3 +1,10 @@
+declare global {
+  interface FileSystemFileHandle {
+    /** Replaces an existing file. TypeScript's DOM library omits this method. */
+    move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
 export async function getDirectory(
   path: string,
   options?: FileSystemGetDirectoryOptions,
@@ -12,15 +19,6 @@ export async function getDirectory(
 export function splitPath(path: string): [directoryPath: string, name: string] {
   const separatorIndex = path.lastIndexOf('/');
   return [path.slice(0, separatorIndex + 1), path.slice(separatorIndex + 1)];
-}
-
-export async function getFileHandle(
-  path: string,
-  options?: FileSystemGetFileOptions,
-): Promise<FileSystemFileHandle> {
-  const [directoryPath, name] = splitPath(path);
-  const directory = await getDirectory(directoryPath, options);
-  return directory.getFileHandle(name, options);
 }
 
 /** Resolves null where `operation` rejects with NotFoundError. */

@@ -73,5 +73,10 @@ export async function bootDevice(
   createRoot(document.body.appendChild(document.createElement('div'))).render(
     <HomeScreen simulator={simulator} />,
   );
-  window.deviceControls = { simulator, mapRegistry, beginSession };
+  window.deviceControls = {
+    simulator,
+    deviceAdapters,
+    mapRegistry,
+    beginSession,
+  };
 }

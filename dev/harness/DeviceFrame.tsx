@@ -40,7 +40,10 @@ export function DeviceFrame({ device, size, colorScheme }: DeviceFrameProps) {
       <div
         ref={bezelRef}
         className="device-bezel"
-        style={{ scale, colorScheme }}
+        style={{
+          transform: `translate(-50%, -50%) scale(${scale})`,
+          colorScheme,
+        }}
       >
         <div className="status-bar">
           <span>

@@ -14,7 +14,6 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   overflow: hidden;
   border: 9px solid #1e2633;
   border-radius: 38px;

@@ -156,7 +156,7 @@ export function drawSatelliteLayer(extent: TileExtent): string {
     drawRiver(extent, '#5b7044', 0.16),
     drawRiver(extent, '#2b4429', 0.09),
     drawRiver(extent, '#6b7f78', 0.018),
-    ...drawLandmarks(),
+    ...(zoom >= MIN_QUARTER_ZOOM ? drawLandmarks() : []),
     drawGridLines(
       extent,
       2 * cellMi,

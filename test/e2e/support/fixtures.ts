@@ -14,7 +14,7 @@ import { VIEWPORTS } from './viewports';
 
 const DEVICE_NAME = 'test';
 
-interface DeviceOptions extends Partial<DeviceSettings> {
+interface DeviceOptions extends Partial<Omit<DeviceSettings, 'isForeground'>> {
   /** The project's size by default. */
   size?: keyof typeof VIEWPORTS;
   /** The swathline:// link that launches the app. */
