@@ -7,7 +7,7 @@ import {
 } from '@swathline/domain';
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
+import { renderJpeg } from '../environment/renderJpeg';
 import { SPRAY_PROFILES } from '../simulator/planTrips';
 import { computeNoise } from '../tiles/landscape';
 import { drawFieldPhoto } from './drawFieldPhoto';
@@ -77,11 +77,6 @@ export async function seedDemoRecord(
     { entityId: photoId, createdAt: endAt },
   );
   await api.uploadTrack(track.id, encodeTrack(points));
-  await api.uploadPhoto(
-    photoId,
-    await sharp(Buffer.from(drawFieldPhoto(variation)))
-      .jpeg()
-      .toBuffer(),
-  );
+  await api.uploadPhoto(photoId, await renderJpeg(drawFieldPhoto(variation)));
   return record;
 }

@@ -1,6 +1,6 @@
-import { memoize } from 'es-toolkit';
 import type { Connect, Plugin } from 'vite';
-import { renderTile } from '../tiles/renderTile';
+import { drawTile } from '../tiles/drawTile';
+import { renderJpeg } from './renderJpeg';
 import {
   ENVIRONMENT_PATH,
   INBOX_PATH,
@@ -21,12 +21,14 @@ export function createHarnessApiPlugin({
   getEnvironment,
   inbox,
 }: HarnessApiSources): Plugin {
-  const getTile = memoize(async (path: string) => {
+  async function getTile(path: string): Promise<Buffer | null> {
     const [, layer, z, x, y] = TILE_PATH_PATTERN.exec(path) ?? [];
     return layer === 'satellite' || layer === 'sectional'
-      ? renderTile(layer, { z: Number(z), x: Number(x), y: Number(y) })
+      ? renderJpeg(
+          drawTile(layer, { z: Number(z), x: Number(x), y: Number(y) }),
+        )
       : null;
-  });
+  }
 
   function addRoutes({ middlewares }: { middlewares: Connect.Server }): void {
     const addRoute = (

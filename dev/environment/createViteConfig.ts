@@ -29,6 +29,7 @@ export function createViteConfig(
     global: 'globalThis',
     __DEV__: String(mode === 'development'),
   };
+  const rolldownOptions = { checks: { bundlerTimings: false } };
   return {
     configFile: false,
     root: DEV_DIRECTORY,
@@ -57,7 +58,11 @@ export function createViteConfig(
         transform: { define },
       },
     },
-    worker: { format: 'es' },
-    build: { chunkSizeWarningLimit: Infinity, reportCompressedSize: false },
+    worker: { format: 'es', rolldownOptions },
+    build: {
+      chunkSizeWarningLimit: Infinity,
+      reportCompressedSize: false,
+      rolldownOptions,
+    },
   };
 }

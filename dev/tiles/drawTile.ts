@@ -4,7 +4,6 @@ import {
   type TileCoordinate,
   type TileLayerName,
 } from '@swathline/domain';
-import sharp from 'sharp';
 import { convertLonLatToGrid } from '../demo/sectionGrid';
 import { drawSatelliteLayer } from './drawSatelliteLayer';
 import { drawSectionalLayer } from './drawSectionalLayer';
@@ -14,11 +13,11 @@ const LAYER_STYLES = {
   sectional: { drawLayer: drawSectionalLayer, noticeColor: '#000' },
 };
 
-/** Renders one XYZ tile of the demo landscape as a JPEG. */
-export function renderTile(
+/** One XYZ tile of the demo landscape as an SVG document. */
+export function drawTile(
   layer: TileLayerName,
   { z: zoom, x, y }: TileCoordinate,
-): Promise<Buffer> {
+): string {
   const getCorner = (offset: number) =>
     convertLonLatToGrid(
       unprojectFromMercator([
@@ -29,11 +28,10 @@ export function renderTile(
   const [west, north] = getCorner(0);
   const [east, south] = getCorner(1);
   const { drawLayer, noticeColor } = LAYER_STYLES[layer];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PX}" height="${TILE_SIZE_PX}" font-family="Roboto, Arial, sans-serif">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PX}" height="${TILE_SIZE_PX}" font-family="Roboto, Arial, sans-serif">
     <g transform="scale(${TILE_SIZE_PX / (east - west)} ${TILE_SIZE_PX / (south - north)}) translate(${-west} ${-north})">
       ${drawLayer({ west, south, east, north, zoom })}
     </g>
     <text x="6" y="250" font-size="7" fill="${noticeColor}" opacity=".4">DEMO · NOT FOR NAVIGATION</text>
   </svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 85 }).toBuffer();
 }
