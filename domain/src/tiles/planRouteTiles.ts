@@ -17,7 +17,7 @@ const FIELD_MAX_ZOOM = 16;
 const LEG_MAX_ZOOM = 12;
 /** Where the aircraft turns. */
 const FIELD_MARGIN_M = METERS_PER_MILE / 2;
-export const ROUTE_TILE_BUDGET = 10_000;
+const ROUTE_TILE_BUDGET = 10_000;
 
 /** The bounds of each stop's field, in flying order. */
 export type RouteBounds = readonly Bounds[];

@@ -27,7 +27,7 @@ const orderedBoundsSchema = tileBoundsSchema.refine(
   ([west, south, east, north]) => west < east && south < north,
 );
 
-export function parseZoomRange(text: string, name: string): [number, number] {
+function parseZoomRange(text: string, name: string): [number, number] {
   const { data } = zoomRangeSchema.safeParse(text.split('-').map(parseFloat));
   if (!data) {
     throw new Error(

@@ -6,6 +6,7 @@ import {
   type AreaEstimate,
   type Bounds,
 } from '@swathline/domain';
+import { useState } from 'react';
 import { AppText, Card, Column, Row, SegmentedControl } from '../ui';
 import { AREA_DETAILS, type AreaDetailName } from './areaDetails';
 
@@ -39,8 +40,10 @@ export function AreaEstimateCard({
   detail,
   onDetailChange,
 }: AreaEstimateCardProps) {
+  // The card's height changes the framed area, and so `problem`. If the card could shrink again, the two would oscillate.
+  const [minHeight, setMinHeight] = useState(0);
   return (
-    <Card isFloating>
+    <Card>
       <Column gap="sm">
         <SegmentedControl
           label="Detail"
@@ -59,7 +62,14 @@ export function AreaEstimateCard({
               {bounds && formatExtent(bounds)}
             </AppText>
           </Row>
-          <AppText variant="detail" color={problem ? 'danger' : 'muted'}>
+          <AppText
+            variant="detail"
+            color={problem ? 'danger' : 'muted'}
+            style={{ minHeight }}
+            onLayout={event =>
+              setMinHeight(Math.floor(event.nativeEvent.layout.height))
+            }
+          >
             {problem ?? detail.description}
           </AppText>
         </Column>

@@ -5,6 +5,7 @@ import {
   type Bounds,
 } from '@swathline/domain';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MapView } from '../../components/map';
 import {
@@ -16,8 +17,14 @@ import { AreaFrame } from '../../components/offlineMaps/AreaFrame';
 import { AreaNameSheet } from '../../components/offlineMaps/AreaNameSheet';
 import { buildAreaFeatures } from '../../components/offlineMaps/buildAreaFeatures';
 import { useTileStorageUsage } from '../../components/offlineMaps/useTileStorageUsage';
-import { FooterButton, Screen } from '../../components/ui';
+import {
+  FooterButton,
+  Row,
+  Screen,
+  ScreenScrollView,
+} from '../../components/ui';
 import { useMemberServices } from '../../context/SessionContext';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { MemberScreenProps } from '../../navigation/useAppNavigation';
 
 export function OfflineAreaEditorScreen({
@@ -26,6 +33,7 @@ export function OfflineAreaEditorScreen({
   const { serverCatalog, areas } = useStore(useMemberServices().mapTiles.store);
   const availableByteCount =
     useTileStorageUsage().data?.availableByteCount ?? Infinity;
+  const isTablet = useIsTablet();
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [detailName, setDetailName] = useState<AreaDetailName>('standard');
   const [confirmedSelection, setConfirmedSelection] =
@@ -36,6 +44,15 @@ export function OfflineAreaEditorScreen({
   const estimate =
     serverCatalog && selection && estimateArea(serverCatalog, selection);
   const problem = estimate && findAreaProblem(estimate, availableByteCount);
+  const estimateCard = (
+    <AreaEstimateCard
+      bounds={bounds}
+      estimate={estimate}
+      problem={problem}
+      detail={detail}
+      onDetailChange={setDetailName}
+    />
+  );
 
   return (
     <Screen
@@ -51,22 +68,21 @@ export function OfflineAreaEditorScreen({
         />
       }
     >
-      <MapView
-        features={[buildAreaFeatures(areas ?? [])]}
-        fitLabel="Show all fields"
-        operationLayer={{ isEmphasized: true }}
-        renderFrame={insets => <AreaFrame {...insets} />}
-        onUncoveredBoundsChange={setBounds}
-        footer={
-          <AreaEstimateCard
-            bounds={bounds}
-            estimate={estimate}
-            problem={problem}
-            detail={detail}
-            onDetailChange={setDetailName}
-          />
-        }
-      />
+      <Row isFlexible gap="none" align="stretch">
+        <MapView
+          features={[buildAreaFeatures(areas ?? [])]}
+          fitLabel="Show all fields"
+          operationLayer={{ isEmphasized: true }}
+          renderFrame={insets => <AreaFrame {...insets} />}
+          onUncoveredBoundsChange={setBounds}
+          footer={!isTablet && estimateCard}
+        />
+        {isTablet && (
+          <View style={styles.sidePane}>
+            <ScreenScrollView>{estimateCard}</ScreenScrollView>
+          </View>
+        )}
+      </Row>
       {confirmedSelection && (
         <AreaNameSheet
           selection={confirmedSelection}
@@ -78,3 +94,5 @@ export function OfflineAreaEditorScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sidePane: { width: 340 } });

@@ -117,7 +117,10 @@ async function findCoverageProblem(
       ? null
       : 'outdated';
   }
+  const isOnlyBundled =
+    context.store.getState().serverCatalog?.[layerName] === null;
   const isDownloadable = (tile: TileCoordinate) =>
+    !isOnlyBundled &&
     isTileCovered(info, tile) &&
     entries.get(getTileKey(layerName, tile))?.checkedEdition !== info.edition;
   return greyTiles.some(isDownloadable) ? 'notDownloaded' : 'notCovered';

@@ -1,13 +1,18 @@
 import {
-  doBoundsIntersect,
+  getBoundsCenter,
+  getTileKey,
+  getTileRange,
+  isTileCovered,
+  listTiles,
   planAreaTiles,
   planRouteTiles,
   TILE_LAYER_NAMES,
   type RouteBounds,
   type TileCatalog,
+  type TileLayerInfo,
   type TileLayerName,
 } from '@swathline/domain';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { clamp, isEqual, uniqBy } from 'es-toolkit';
 import {
   findOfflineAreas,
   pinOfflineArea,
@@ -17,11 +22,19 @@ import {
   getTileProgress,
   replaceTilePins,
 } from '../../repositories/tilePinRepository';
+import { findTileEntries } from '../../repositories/tileRepository';
 import type { TileContext } from './tileState';
+
+const COVERAGE_CHECK_ZOOM = 14;
+
+interface ServerLayer {
+  layerName: TileLayerName;
+  info: TileLayerInfo;
+}
 
 export const getJobOwnerId = (layerName: TileLayerName) => `jobs:${layerName}`;
 
-function listServerLayers({ store }: TileContext) {
+function listServerLayers({ store }: TileContext): ServerLayer[] {
   return TILE_LAYER_NAMES.flatMap(layerName => {
     const info = store.getState().serverCatalog?.[layerName];
     return info ? [{ layerName, info }] : [];
@@ -63,23 +76,47 @@ export async function updateTilePins(
   }
 }
 
+/** A layer's bounds can enclose gaps, so the tile at each field's centre is checked too. */
+async function countUncoveredFields(
+  { index }: TileContext,
+  { layerName, info }: ServerLayer,
+  routes: readonly RouteBounds[],
+): Promise<number> {
+  const z = clamp(COVERAGE_CHECK_ZOOM, info.minZoom, info.maxZoom);
+  const tiles = uniqBy(routes.flat(), String)
+    .map(getBoundsCenter)
+    .flatMap(center => listTiles(getTileRange([...center, ...center], z)));
+  const entries = await findTileEntries(
+    index,
+    tiles.map(tile => getTileKey(layerName, tile)),
+  );
+  const absentKeys = new Set(
+    entries.filter(entry => entry.edition === null).map(entry => entry.tileKey),
+  );
+  return tiles.filter(
+    tile =>
+      !isTileCovered(info, tile) || absentKeys.has(getTileKey(layerName, tile)),
+  ).length;
+}
+
 export async function publishTileProgress(
   context: TileContext,
   routes: readonly RouteBounds[],
 ): Promise<void> {
   const { index, store } = context;
-  const fieldBounds = uniqBy(routes.flat(), String);
   const jobLayers = await Promise.all(
-    listServerLayers(context).map(async ({ layerName, info }) => ({
-      ...(await getTileProgress(index, getJobOwnerId(layerName))),
-      layerName,
-      uncoveredFieldCount: fieldBounds.filter(
-        bounds => !doBoundsIntersect(bounds, info.bounds),
-      ).length,
+    listServerLayers(context).map(async layer => ({
+      ...(await getTileProgress(index, getJobOwnerId(layer.layerName))),
+      layerName: layer.layerName,
+      uncoveredFieldCount: await countUncoveredFields(context, layer, routes),
     })),
   );
+  // An area that is not pinned yet would look complete.
+  const pinnedAreas = (await findOfflineAreas(index)).filter(
+    area => area.pinnedCatalog,
+  );
   const areas = await Promise.all(
-    (await findOfflineAreas(index)).map(async area => ({
+    pinnedAreas.map(async area => ({
       ...area,
       ...(await getTileProgress(index, area.id)),
     })),
