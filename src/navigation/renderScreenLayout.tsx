@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { RenderErrorBoundary } from '../components/ui';
+import { RouteThemeProvider } from './RouteThemeProvider';
 
 export interface ScreenLayoutProps {
   route: { name: string };
@@ -8,6 +9,10 @@ export interface ScreenLayoutProps {
 
 export function renderScreenLayout({ route, children }: ScreenLayoutProps) {
   return (
-    <RenderErrorBoundary routeName={route.name}>{children}</RenderErrorBoundary>
+    <RouteThemeProvider routeName={route.name}>
+      <RenderErrorBoundary routeName={route.name}>
+        {children}
+      </RenderErrorBoundary>
+    </RouteThemeProvider>
   );
 }

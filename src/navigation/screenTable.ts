@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
+import { RecordingBar } from '../components/recording/RecordingBar';
 import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
 import { JobDetailScreen } from '../screens/job/JobDetailScreen';
 import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEditorScreen';
 import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
+import { RecordFormScreen } from '../screens/recording/RecordFormScreen';
+import { RecordingScreen } from '../screens/recording/RecordingScreen';
 import { DeviceStatusScreen } from '../screens/settings/DeviceStatusScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -27,10 +30,13 @@ export const STACK_SCREENS: {
   OfflineAreaEditor: OfflineAreaEditorScreen,
   OfflineAreas: OfflineAreasScreen,
   Profile: ProfileScreen,
+  RecordForm: RecordFormScreen,
+  Recording: RecordingScreen,
   SyncStatus: SyncStatusScreen,
 };
 
 /** Drawn in this order above every signed-in screen. A bar renders null while it has nothing to show. */
 export const APP_BARS: Record<string, ComponentType> = {
+  RecordingBar,
   ConnectivityBanner,
 };

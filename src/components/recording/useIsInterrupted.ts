@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+import type { Recording } from '../../services/recording/Recording';
+import { useRecorderState } from './useRecorderState';
+
+/** True after a kill or a failed Stop: the track is open and takes no fixes. */
+export function useIsInterrupted({ store }: Recording): boolean {
+  const { isClosing } = useRecorderState();
+  return useStore(store, state => state.suspendedAt !== null) && !isClosing;
+}
