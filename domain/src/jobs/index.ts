@@ -4,3 +4,4 @@ export * from './describeNearbyHazard';
 export * from './jobAcknowledgement';
 export * from './jobActions';
 export * from './jobDetails';
+export * from './jobPlanning';

@@ -134,6 +134,17 @@ export function isJobOpen(job: Pick<Job, 'status' | 'deleted'>): boolean {
   return !job.deleted && OPEN_JOB_STATUSES.includes(job.status);
 }
 
+/** The properties that a sent job must have and `plan` lacks. */
+export function listMissingSendProperties(
+  plan: Pick<JobPlan, 'fieldIds' | 'assigneeId' | 'capacity'>,
+) {
+  return (['fieldIds', 'assigneeId', 'capacity'] as const).filter(property =>
+    property === 'fieldIds'
+      ? plan.fieldIds.length === 0
+      : plan[property] === null,
+  );
+}
+
 export function isJobSeen(
   job: Pick<Job, 'noticeVersion' | 'seenNoticeVersion'>,
 ): boolean {

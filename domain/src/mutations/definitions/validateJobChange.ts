@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { RefusalError } from '../../api';
 import { computeLoadPlan, LOAD_PLAN_PROPERTIES } from '../../loads';
-import { isJobOpen, type Job } from '../../model';
+import { isJobOpen, listMissingSendProperties, type Job } from '../../model';
 import type { Change } from '../types';
 
 /** True when an id of `ids` that is not in `previousIds` names a missing or deleted row. */
@@ -23,12 +23,7 @@ function validatePlan(
   job: Job,
   { current, relatedEntities }: Change<'job'>,
 ): void {
-  if (
-    job.sentAt !== null &&
-    (job.assigneeId === null ||
-      job.capacity === null ||
-      job.fieldIds.length === 0)
-  ) {
+  if (job.sentAt !== null && listMissingSendProperties(job).length > 0) {
     throw new RefusalError('job_incomplete');
   }
   const previous = current?.deleted ? undefined : current;
