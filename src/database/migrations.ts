@@ -1,5 +1,6 @@
 import { DRAFT_STATEMENTS } from './schema/drafts';
 import { ENTITY_STATEMENTS } from './schema/entities';
+import { FIELD_SEARCH_STATEMENTS } from './schema/fieldSearch';
 import { JOB_ACKNOWLEDGEMENT_STATEMENTS } from './schema/jobAcknowledgements';
 import { SYNC_STATEMENTS } from './schema/sync';
 import { TRACK_POINT_STATEMENTS } from './schema/trackPoints';
@@ -12,6 +13,7 @@ export type Migration = readonly string[];
 export const MIGRATIONS: readonly Migration[] = [
   [
     ...ENTITY_STATEMENTS,
+    ...FIELD_SEARCH_STATEMENTS,
     ...SYNC_STATEMENTS,
     ...DRAFT_STATEMENTS,
     ...JOB_ACKNOWLEDGEMENT_STATEMENTS,

@@ -5,6 +5,7 @@ import {
   type EntityName,
 } from '@swathline/domain';
 import type { SqlValue } from '../device';
+import { createSortKey, normalizeSearchText } from './searchKeys';
 
 export interface EntityTable<Name extends EntityName> {
   table: string;
@@ -31,10 +32,20 @@ export const ENTITY_TABLES: { [Name in EntityName]: EntityTable<Name> } = {
   },
   field: {
     table: 'fields',
-    columns: ['name', 'customer', 'acres', 'deleted', ...BOUNDS_COLUMNS],
+    columns: [
+      'name',
+      'customer',
+      'sort_key',
+      'search_text',
+      'acres',
+      'deleted',
+      ...BOUNDS_COLUMNS,
+    ],
     getValues: field => [
       field.name,
       field.customer,
+      createSortKey(field.name),
+      normalizeSearchText(`${field.name} ${field.customer}`),
       field.acres,
       Number(field.deleted),
       ...computePolygonBounds(field.boundary),

@@ -30,11 +30,13 @@ export const ENTITY_STATEMENTS = [
   defineEntityTable('fields', [
     NAME,
     CUSTOMER,
+    'sort_key TEXT NOT NULL',
+    'search_text TEXT NOT NULL',
     'acres REAL NOT NULL',
     DELETED,
     ...BOUNDS,
   ]),
-  'CREATE INDEX fields_by_name ON fields (deleted, name, customer)',
+  'CREATE INDEX fields_by_name ON fields (deleted, sort_key, search_text)',
   'CREATE INDEX fields_by_customer ON fields (customer)',
   'CREATE INDEX fields_by_bounds ON fields (south, north, west, east)',
 
