@@ -38,15 +38,15 @@ export const ENTITY_STATEMENTS = [
   ]),
   'CREATE INDEX fields_by_name ON fields (deleted, sort_key, search_text)',
   'CREATE INDEX fields_by_customer ON fields (customer)',
-  'CREATE INDEX fields_by_bounds ON fields (south, north, west, east)',
+  'CREATE INDEX fields_by_bounds ON fields (south, north, west, east, deleted)',
 
   defineEntityTable('hazards', ['field_id TEXT NOT NULL', DELETED, ...BOUNDS]),
   'CREATE INDEX hazards_by_field ON hazards (field_id)',
-  'CREATE INDEX hazards_by_bounds ON hazards (south, north, west, east)',
+  'CREATE INDEX hazards_by_bounds ON hazards (south, north, west, east, deleted)',
   'CREATE INDEX hazards_by_latitude_span ON hazards (north - south)',
 
   defineEntityTable('obstacles', [DELETED, ...BOUNDS]),
-  'CREATE INDEX obstacles_by_bounds ON obstacles (south, north, west, east)',
+  'CREATE INDEX obstacles_by_bounds ON obstacles (south, north, west, east, deleted)',
 
   defineEntityTable('jobs', [
     'date TEXT NOT NULL',
