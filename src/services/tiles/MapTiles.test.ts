@@ -35,6 +35,7 @@ async function startAreaDownload(device: TestDevice): Promise<void> {
     count: 1,
   });
   await downloadOfflineArea(device.member, AREA);
+  expect(getAreas(device)).toMatchObject([{ name: AREA.name }]);
   await gate.reached;
 }
 

@@ -124,12 +124,12 @@ export class MapTiles implements MemberService {
 
   async addArea(input: OfflineAreaInput): Promise<void> {
     await insertOfflineArea(this.context.index, createUuid(), input);
-    this.scheduler.invalidatePins();
+    await this.scheduler.refreshPins();
   }
 
   async setAreaPaused(areaId: string, isPaused: boolean): Promise<void> {
     await updateOfflineAreaPause(this.context.index, areaId, isPaused);
-    this.scheduler.invalidatePins();
+    await this.scheduler.refreshPins();
   }
 
   /** Removes the area's tiles, except those that a job, another area or the bundle needs. */
@@ -138,7 +138,7 @@ export class MapTiles implements MemberService {
     const tileKeys = await index.runTransaction(transaction =>
       deleteOfflineAreaRow(transaction, areaId),
     );
-    this.scheduler.invalidatePins();
+    await this.scheduler.refreshPins();
     await storage.removeUnpinnedTiles(tileKeys);
     this.scheduler.restartDownloads();
   }

@@ -13,10 +13,10 @@ const ROUTE_TOPICS = ['job', 'field', 'member'];
 /** Keeps the tiles of open jobs and of offline areas on the device. Its queue is the tile index, so it resumes after a kill. */
 export class OfflineTileScheduler {
   private readonly routeTask: CoalescingTask;
+  private readonly pinTask: CoalescingTask;
   private readonly downloadTask: CoalescingTask;
   private routes: RouteBounds[] | null = null;
-  private requestedPinVersion = 0;
-  private storedPinVersion = 0;
+
   private controller = new AbortController();
   private subscriptions: Unsubscribe[] | null = null;
   private cancelRetry: Unsubscribe = noop;
@@ -27,9 +27,13 @@ export class OfflineTileScheduler {
         'offline tile update failed',
         error,
       );
-      this.scheduleRetry();
+      this.scheduleRetry(async () => {
+        await this.routeTask.requestRun();
+        await this.refreshPins();
+      });
     };
     this.routeTask = new CoalescingTask(() => this.readRoutes(), { onError });
+    this.pinTask = new CoalescingTask(() => this.updatePins(), { onError });
     this.downloadTask = new CoalescingTask(() => this.runDownloads(), {
       onError,
     });
@@ -54,7 +58,7 @@ export class OfflineTileScheduler {
       }),
       store.subscribe((state, previousState) => {
         if (state.serverCatalog !== previousState.serverCatalog) {
-          this.invalidatePins();
+          void this.refreshPins();
         }
       }),
     ];
@@ -69,10 +73,10 @@ export class OfflineTileScheduler {
     this.cancelRetry();
   }
 
-  /** Call after any change to the routes, the areas or the catalog. */
-  invalidatePins(): void {
-    this.requestedPinVersion++;
-    this.restartDownloads();
+  /** Call after any change to the routes, the areas or the catalog. Resolves once the store shows it. */
+  refreshPins(): Promise<void> {
+    this.controller.abort();
+    return this.pinTask.requestRun();
   }
 
   restartDownloads(): void {
@@ -84,6 +88,7 @@ export class OfflineTileScheduler {
 
   async waitUntilIdle(): Promise<void> {
     await this.routeTask.waitUntilIdle();
+    await this.pinTask.waitUntilIdle();
     await this.downloadTask.waitUntilIdle();
   }
 
@@ -101,41 +106,46 @@ export class OfflineTileScheduler {
     const routes = await findOpenRouteBounds(database, memberId);
     if (!isEqual(routes, this.routes)) {
       this.routes = routes;
-      this.invalidatePins();
+      await this.refreshPins();
+    }
+  }
+
+  private async updatePins(): Promise<void> {
+    const { context, routes } = this;
+    if (this.subscriptions && routes) {
+      await updateTilePins(context, routes);
+      await publishTileProgress(context, routes);
+      this.restartDownloads();
+      await context.storage.evictTiles();
     }
   }
 
   private async runDownloads(): Promise<void> {
-    const { context, routes, requestedPinVersion } = this;
+    const { context, routes } = this;
     if (!this.subscriptions || !routes) {
       return;
     }
-    this.cancelRetry();
     this.controller = new AbortController();
     const { signal } = this.controller;
     const waitReason = this.getWaitReason();
     context.store.setState({ blocker: waitReason });
-    if (this.storedPinVersion !== requestedPinVersion) {
-      await updateTilePins(context, routes);
-      await publishTileProgress(context, routes);
-      await context.storage.evictTiles();
-      this.storedPinVersion = requestedPinVersion;
-    }
-    if (waitReason) {
+    const failure = waitReason
+      ? null
+      : await downloadPinnedTiles(context, signal);
+    if (signal.aborted) {
       return;
     }
-    const failure = await downloadPinnedTiles(context, signal);
     await publishTileProgress(context, routes);
-    if (failure && !signal.aborted) {
+    if (failure) {
       context.store.setState({ blocker: failure });
-      this.scheduleRetry();
+      this.scheduleRetry(() => this.restartDownloads());
     }
   }
 
-  private scheduleRetry(): void {
+  private scheduleRetry(retry: () => void): void {
     this.cancelRetry();
     this.cancelRetry = this.context.core.adapters.clock.startTimer(
-      () => this.restartDownloads(),
+      retry,
       TILE_RETRY_DELAY_MS,
     );
   }
