@@ -11,6 +11,7 @@ import { Screen, TwoPaneLayout } from '../../components/ui';
 import { useOperation } from '../../context/SessionContext';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { OfflineAreasScreen } from '../offlineMaps/OfflineAreasScreen';
 import { DeviceStatusScreen } from './DeviceStatusScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { SyncStatusScreen } from './SyncStatusScreen';
@@ -18,6 +19,7 @@ import { SyncStatusScreen } from './SyncStatusScreen';
 /** The pages that a tablet shows beside the list. Any other route is pushed. */
 const PANE_PAGES: Partial<Record<SettingsRoute, ReactNode>> = {
   DeviceStatus: <DeviceStatusScreen />,
+  OfflineAreas: <OfflineAreasScreen />,
   Profile: <ProfileScreen />,
   SyncStatus: <SyncStatusScreen />,
 };
