@@ -36,14 +36,18 @@ export function createScenario(size: keyof typeof WINDOW_SIZES = 'phone') {
   return { server, device };
 }
 
-/** Mounts the real App on the device's services, replacing any earlier mount. After `killApp` this is a relaunch. */
-export async function renderApp(device: TestDevice): Promise<void> {
-  await cleanup();
-  const deviceAdapters = {
+export function createDeviceAdapters(device: TestDevice) {
+  return {
     ...device.adapters,
     MapRenderer: TestMapRenderer,
     DateTimePicker: TestDateTimePicker,
   };
+}
+
+/** Mounts the real App on the device's services, replacing any earlier mount. After `killApp` this is a relaunch. */
+export async function renderApp(device: TestDevice): Promise<void> {
+  await cleanup();
+  const deviceAdapters = createDeviceAdapters(device);
   getAppServices.cache.set(deviceAdapters, device.app);
   const frame = { x: 0, y: 0, ...Dimensions.get('window') };
   await render(

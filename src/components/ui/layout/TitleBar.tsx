@@ -1,11 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { createThemedStyles, SPACING } from '../../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from './Stack';
 import { IsSecondaryPaneContext } from './TwoPaneLayout';
+
+/** In a lower window, the bar, a footer and the keyboard leave no room for the focused input. */
+const MIN_TYPING_WINDOW_HEIGHT = 500;
 
 export interface TitleBarProps {
   title: string;
@@ -29,6 +33,10 @@ export function TitleBar({ title, subtitle, right, onBack }: TitleBarProps) {
   const styles = useStyles();
   const defaultBackHandler = useDefaultBackHandler();
   const backHandler = onBack ?? defaultBackHandler;
+  const isWindowLow = useWindowDimensions().height < MIN_TYPING_WINDOW_HEIGHT;
+  if (useIsKeyboardVisible() && isWindowLow) {
+    return null;
+  }
   return (
     <View style={[styles.bar, backHandler && styles.barWithBackButton]}>
       {backHandler && (
