@@ -38,7 +38,7 @@ export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
     },
   },
   notifications: {
-    label: 'Notifications',
+    label: 'Job alerts',
     icon: 'bell-outline',
     explanation: {
       title: 'Get job alerts?',

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme';
-import { FooterButton } from '../layout/ScreenFooter';
+import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import type { SelectOption } from '../SegmentedControl';
 import { InputFrame, type InputMessageProps } from './InputFrame';
@@ -45,40 +45,53 @@ function WheelSelect<Value extends string>({
   onChange,
   ...inputProps
 }: PlatformSelectProps<Value>) {
-  const { colors } = useTheme();
-  const [wheelValue, setWheelValue] = useState<Value>();
-  const closeSheet = () => setWheelValue(undefined);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerInput
         {...inputProps}
         valueText={selectedOption?.label}
-        onPress={() => setWheelValue((selectedOption ?? options[0])?.value)}
+        onPress={() => setIsOpen(true)}
       />
-      {wheelValue !== undefined && (
-        <Sheet
-          title={inputProps.label}
-          onDismiss={closeSheet}
-          footer={
-            <FooterButton
-              label="Done"
-              onPress={() => {
-                closeSheet();
-                onChange(wheelValue);
-              }}
-            />
-          }
-        >
-          <Picker
-            accessibilityLabel={inputProps.label}
-            selectedValue={wheelValue}
-            onValueChange={value => setWheelValue(value)}
-            itemStyle={{ color: colors.text }}
-          >
-            {options.map(renderPickerItem)}
-          </Picker>
+      {isOpen && options[0] && (
+        <Sheet title={inputProps.label} onDismiss={() => setIsOpen(false)}>
+          <WheelPicker
+            label={inputProps.label}
+            options={options}
+            initialValue={(selectedOption ?? options[0]).value}
+            onChange={value => {
+              setIsOpen(false);
+              onChange(value);
+            }}
+          />
         </Sheet>
       )}
+    </>
+  );
+}
+
+// The value lives inside the sheet's portal: one passed through it arrives a render late, and the wheel snaps back.
+function WheelPicker<Value extends string>({
+  label,
+  options,
+  initialValue,
+  onChange,
+}: Pick<SelectInputProps<Value>, 'label' | 'options' | 'onChange'> & {
+  initialValue: Value;
+}) {
+  const { colors } = useTheme();
+  const [wheelValue, setWheelValue] = useState(initialValue);
+  return (
+    <>
+      <Picker
+        accessibilityLabel={label}
+        selectedValue={wheelValue}
+        onValueChange={value => setWheelValue(value)}
+        itemStyle={{ color: colors.text }}
+      >
+        {options.map(renderPickerItem)}
+      </Picker>
+      <Button size="large" label="Done" onPress={() => onChange(wheelValue)} />
     </>
   );
 }
@@ -95,6 +108,12 @@ function DropdownSelect<Value extends string>({
   hint,
 }: PlatformSelectProps<Value>) {
   const pickerRef = useRef<Picker<string>>(null);
+  // The native selection is an index, so the placeholder row stays after the first choice.
+  const [wasInitiallyEmpty] = useState(!selectedOption);
+  const rows =
+    wasInitiallyEmpty || !selectedOption
+      ? [{ value: '', label: placeholder }, ...options]
+      : options;
 
   function selectValue(pickedValue: string) {
     const option = options.find(({ value }) => value === pickedValue);
@@ -120,17 +139,14 @@ function DropdownSelect<Value extends string>({
       </View>
       <Picker
         ref={pickerRef}
-        aria-label={label}
+        accessibilityLabel={label}
         mode="dropdown"
         enabled={!disabled}
         selectedValue={selectedOption?.value ?? ''}
         onValueChange={selectValue}
         style={[StyleSheet.absoluteFill, styles.dropdown]}
       >
-        {(selectedOption
-          ? options
-          : [{ value: '', label: placeholder }, ...options]
-        ).map(renderPickerItem)}
+        {rows.map(renderPickerItem)}
       </Picker>
     </InputFrame>
   );
