@@ -1,5 +1,6 @@
 export * from './auth';
 export * from './errors';
+export * from './imports';
 export * from './positions';
 export * from './records';
 export * from './socket';
