@@ -24,16 +24,37 @@ import { WindRow } from './WindRow';
 
 const INITIAL_FIELD_COUNT = 6;
 
+interface BriefingProps {
+  fields: readonly Pick<Field, 'id'>[];
+  /** Hazards that the caller has already read, shown until the wind and entry restrictions load. */
+  knownHazards?: readonly Pick<FieldBriefing, 'field' | 'hazards'>[];
+}
+
 /** What is in and around each of `fields`. It informs, and never states that spraying is safe. */
-export function Briefing({ fields }: { fields: readonly Pick<Field, 'id'>[] }) {
+export function Briefing({ fields, knownHazards }: BriefingProps) {
+  const query = useBriefing(fields);
+  if (query.isPending && knownHazards) {
+    return (
+      <BriefingCard
+        fields={knownHazards.map(({ field, hazards }) => ({
+          field,
+          hazards,
+          applications: [],
+        }))}
+      />
+    );
+  }
   return (
-    <QueryView query={useBriefing(fields)}>
+    <QueryView query={query}>
       {briefing => <BriefingCard {...briefing} />}
     </QueryView>
   );
 }
 
-function BriefingCard({ weather, fields }: BriefingData) {
+function BriefingCard({
+  weather,
+  fields,
+}: Partial<BriefingData> & Pick<BriefingData, 'fields'>) {
   const { visibleItems, showMoreButton } = useShowMore(
     fields,
     INITIAL_FIELD_COUNT,
@@ -53,7 +74,9 @@ function BriefingCard({ weather, fields }: BriefingData) {
         />
       ))}
       {showMoreButton}
-      {hazards.some(isDriftSensitive) && <WindRow weather={weather} />}
+      {weather !== undefined && hazards.some(isDriftSensitive) && (
+        <WindRow weather={weather} />
+      )}
     </SectionCard>
   );
 }

@@ -25,9 +25,7 @@ function formatSubtitle({ job, stops }: JobDetails): string {
 export function JobDetailView({ details }: { details: JobDetails }) {
   const { job, title, stops } = details;
   const hasStops = stops.length > 0;
-  const briefingFields = sortBy(stops, [stop => Number(isStopFlown(stop))]).map(
-    stop => stop.field,
-  );
+  const briefingStops = sortBy(stops, [stop => Number(isStopFlown(stop))]);
   return (
     <Screen
       title={title}
@@ -43,7 +41,12 @@ export function JobDetailView({ details }: { details: JobDetails }) {
       <JobChangeNotices jobId={job.id} />
       <JobStateBanner details={details} />
       <JobStats details={details} />
-      {hasStops && <Briefing fields={briefingFields} />}
+      {hasStops && (
+        <Briefing
+          fields={briefingStops.map(stop => stop.field)}
+          knownHazards={briefingStops}
+        />
+      )}
       {job.notes ? (
         <SectionCard title="Notes" layout="content">
           <AppText selectable>{job.notes}</AppText>
