@@ -2,6 +2,7 @@ import {
   findJobDetails,
   JOB_DETAILS_TOPICS,
 } from '../repositories/jobRepository';
+import { shareJobDetails } from './shareJobDetails';
 import { useLocalQuery } from './useLocalQuery';
 
 /** The data is null when `jobId` is missing, unknown or deleted. */
@@ -11,5 +12,6 @@ export function useJobDetails(jobId: string | null | undefined) {
     topics: JOB_DETAILS_TOPICS,
     read: async ({ database }) =>
       jobId ? findJobDetails(database, jobId) : null,
+    shareStructure: (previous, next) => next && shareJobDetails(previous, next),
   });
 }

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  replaceEqualDeep,
   useQuery,
   type QueryKey,
 } from '@tanstack/react-query';
@@ -16,6 +17,11 @@ interface LocalQueryOptions<Data> {
   enabled?: boolean;
   /** Shows the previous key's data while the new key loads, as a search needs. */
   keepsPreviousData?: boolean;
+  /** Replaces the default structural sharing, for data that is not plain JSON. */
+  shareStructure?(
+    previous: NoInfer<Data> | undefined,
+    next: NoInfer<Data>,
+  ): NoInfer<Data>;
 }
 
 export function useLocalQuery<Data extends NonNullable<unknown> | null>({
@@ -24,6 +30,7 @@ export function useLocalQuery<Data extends NonNullable<unknown> | null>({
   read,
   enabled,
   keepsPreviousData = false,
+  shareStructure = replaceEqualDeep,
 }: LocalQueryOptions<Data>) {
   const services = useMemberServices();
   return useQuery<Data>({
@@ -32,5 +39,7 @@ export function useLocalQuery<Data extends NonNullable<unknown> | null>({
     meta: { topics },
     enabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    structuralSharing: (previous, next) =>
+      shareStructure(previous as Data | undefined, next as Data),
   });
 }

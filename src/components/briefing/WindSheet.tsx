@@ -90,7 +90,7 @@ export function WindSheet({ wind, onClose }: WindSheetProps) {
           control={control}
           name="windDir"
           label="From"
-          unit="°"
+          unit="°T"
           kind="integer"
         />
       </EqualColumns>

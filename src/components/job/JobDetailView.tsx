@@ -1,8 +1,11 @@
 import { isStopFlown, type JobDetails } from '@swathline/domain';
 import { compact, sortBy } from 'es-toolkit';
 import { Briefing } from '../briefing/Briefing';
+import { CockpitShareButton } from '../cockpit/CockpitShareButton';
+import { JobActionsButton } from '../dispatch/JobActionsButton';
 import { AppText, JobStatusPill, Screen, SectionCard } from '../ui';
 import { JobChangeNotices } from './JobChangeNotices';
+import { JobDispatchButtons } from './JobDispatchButtons';
 import { JobFieldsSection } from './JobFieldsSection';
 import { JobInfoSection } from './JobInfoSection';
 import { JobMap } from './JobMap';
@@ -21,8 +24,13 @@ function formatSubtitle({ job, stops }: JobDetails): string {
   return compact([job.customer, job.crop, firstNumber && stopText]).join(' · ');
 }
 
+interface JobDetailViewProps {
+  details: JobDetails;
+  onDeleted?(): void;
+}
+
 /** A whole screen, or the pane beside a tablet's list. Rendering it sends no "seen" receipt. */
-export function JobDetailView({ details }: { details: JobDetails }) {
+export function JobDetailView({ details, onDeleted }: JobDetailViewProps) {
   const { job, title, stops } = details;
   const hasStops = stops.length > 0;
   const briefingStops = sortBy(stops, [stop => Number(isStopFlown(stop))]);
@@ -30,10 +38,16 @@ export function JobDetailView({ details }: { details: JobDetails }) {
     <Screen
       title={title}
       subtitle={formatSubtitle(details)}
-      right={<JobStatusPill status={job.status} />}
+      right={
+        <>
+          <JobStatusPill status={job.status} />
+          <JobActionsButton details={details} onDeleted={onDeleted} />
+        </>
+      }
       footer={
         <>
           <WorkStatusButton job={job} />
+          <JobDispatchButtons details={details} />
           <PrimaryWorkButton details={details} />
         </>
       }
@@ -56,6 +70,7 @@ export function JobDetailView({ details }: { details: JobDetails }) {
       {hasStops && <JobFieldsSection details={details} />}
       {hasStops && <JobMap details={details} />}
       <JobInfoSection details={details} />
+      <CockpitShareButton jobs={[details]} />
     </Screen>
   );
 }

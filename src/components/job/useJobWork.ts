@@ -1,18 +1,26 @@
 import type { Job, JobStop } from '@swathline/domain';
+import { useMemberServices } from '../../context/SessionContext';
 import { useUseCase } from '../../hooks/useUseCase';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { markJobSeen } from '../../usecases/markJobSeen';
 import { setJobWorkStatus } from '../../usecases/setJobWorkStatus';
+import { useConfirmStop } from '../recording/useConfirmStop';
 
 /** The assignee's actions. Each counts as opening `job`, which a tablet can show without a tap. */
 export function useJobWork(job: Job) {
   const navigation = useAppNavigation();
+  const { trackRecorder } = useMemberServices();
+  const confirmStop = useConfirmStop();
   const markSeen = useUseCase(markJobSeen);
   const setStatus = useUseCase(setJobWorkStatus);
   return {
-    setWorkStatus(status: 'started' | 'paused') {
+    async setWorkStatus(status: 'started' | 'paused') {
       void markSeen.run(job);
-      void setStatus.run(job.id, status);
+      const draft = trackRecorder.recording?.draft;
+      const stopsRecording = status === 'paused' && draft?.jobId === job.id;
+      if (!stopsRecording || (await confirmStop(draft, 'Pause job'))) {
+        await setStatus.run(job.id, status);
+      }
     },
     openStopScreen(screen: 'Recording' | 'RecordForm', { field }: JobStop) {
       void markSeen.run(job);

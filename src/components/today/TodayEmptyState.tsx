@@ -9,18 +9,15 @@ import { EmptyState, LoadingState } from '../ui';
 
 export const NO_JOBS_TEXT = 'No jobs for this day.';
 
-export function TodayEmptyState() {
+export function TodayEmptyState({ isDownloaded }: { isDownloaded: boolean }) {
   const navigation = useAppNavigation();
   const member = useCurrentMember();
   const { syncCoordinator } = useMemberServices();
-  const isFirstDownloadDone = useSyncStatus(
-    status => status.isFirstDownloadDone,
-  );
   const isReachable = useSyncStatus(
     status => status.isOnline && !status.hasPullFailed,
   );
 
-  if (!isFirstDownloadDone) {
+  if (!isDownloaded) {
     return isReachable ? (
       <LoadingState />
     ) : (

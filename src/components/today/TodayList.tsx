@@ -8,8 +8,10 @@ import { useToday } from '../../hooks/useClock';
 import { useCoarseOwnPoint } from '../../hooks/useOwnPosition';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { CockpitShareButton } from '../cockpit/CockpitShareButton';
 import { JobChangeNotices } from '../job/JobChangeNotices';
 import { OfflineReadiness } from '../offlineMaps/OfflineReadiness';
+import { RecordsToFinish } from '../recordForm/RecordsToFinish';
 import { AppText, Button, CardList, DaySwitcher } from '../ui';
 import { DayStats } from './DayStats';
 import type { TodayRow } from './listTodayRows';
@@ -19,11 +21,17 @@ import { TodayJobCard } from './TodayJobCard';
 
 interface TodayListProps {
   rows: readonly TodayRow[];
+  isDownloaded: boolean;
   selectedJobId: string | undefined;
   onOpenJob(job: Job): void;
 }
 
-export function TodayList({ rows, selectedJobId, onOpenJob }: TodayListProps) {
+export function TodayList({
+  rows,
+  isDownloaded,
+  selectedJobId,
+  onOpenJob,
+}: TodayListProps) {
   const { syncCoordinator } = useMemberServices();
   const ownPoint = useCoarseOwnPoint();
   return (
@@ -41,8 +49,8 @@ export function TodayList({ rows, selectedJobId, onOpenJob }: TodayListProps) {
         />
       )}
       header={<ListHeader rows={rows} />}
-      footer={rows.length > 0 && <ListFooter />}
-      emptyState={<TodayEmptyState />}
+      footer={rows.length > 0 && <ListFooter rows={rows} />}
+      emptyState={<TodayEmptyState isDownloaded={isDownloaded} />}
       onRefresh={() => syncCoordinator.syncNow()}
     />
   );
@@ -58,6 +66,7 @@ function ListHeader({ rows }: Pick<TodayListProps, 'rows'>) {
       <DaySwitcher date={date} today={useToday()} onChange={setDate} />
       <JobChangeNotices />
       <DayStats jobs={dayRows.map(row => row.details)} />
+      <RecordsToFinish />
       {isDriver && hasRows && (
         <NextLoadsCard date={date} jobs={rows.map(row => row.details)} />
       )}
@@ -71,7 +80,8 @@ function ListHeader({ rows }: Pick<TodayListProps, 'rows'>) {
   );
 }
 
-function ListFooter() {
+function ListFooter({ rows }: Pick<TodayListProps, 'rows'>) {
+  const isDriver = useCurrentMember().role === 'driver';
   const navigation = useAppNavigation();
   const { status, ensurePermission } = usePermission('location');
   return (
@@ -82,6 +92,7 @@ function ListFooter() {
         label="Route map"
         onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
       />
+      {!isDriver && <CockpitShareButton jobs={rows.map(row => row.details)} />}
       {status !== null && status !== 'granted' && (
         <Button
           variant="text"

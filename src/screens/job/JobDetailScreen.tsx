@@ -5,7 +5,10 @@ import { QueryView } from '../../components/ui';
 import { useListedJob } from '../../hooks/useDayJobs';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useUseCase } from '../../hooks/useUseCase';
-import type { MemberScreenProps } from '../../navigation/useAppNavigation';
+import {
+  useAppNavigation,
+  type MemberScreenProps,
+} from '../../navigation/useAppNavigation';
 import { markJobSeen } from '../../usecases/markJobSeen';
 
 export function JobDetailScreen({ route }: MemberScreenProps<'JobDetail'>) {
@@ -24,8 +27,9 @@ export function JobDetailScreen({ route }: MemberScreenProps<'JobDetail'>) {
 
 /** Sends the receipt once: a change that arrives later may appear on a screen that nobody is watching. */
 function OpenedJob({ details }: { details: JobDetails }) {
+  const navigation = useAppNavigation();
   const markSeen = useUseCase(markJobSeen);
   const sendReceipt = useEffectEvent(() => markSeen.run(details.job));
   useEffect(() => void sendReceipt(), []);
-  return <JobDetailView details={details} />;
+  return <JobDetailView details={details} onDeleted={navigation.goBack} />;
 }

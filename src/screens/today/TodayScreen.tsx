@@ -35,9 +35,10 @@ export function TodayScreen() {
           isScrollable={false}
         >
           <QueryView query={query}>
-            {() => (
+            {({ isDownloaded }) => (
               <TodayList
                 rows={rows}
+                isDownloaded={isDownloaded}
                 selectedJobId={selectedJob?.job.id}
                 onOpenJob={openJob}
               />
