@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import { RecordingBar } from '../components/recording/RecordingBar';
 import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
+import { FieldDetailScreen } from '../screens/fields/FieldDetailScreen';
+import { FieldEditorScreen } from '../screens/fields/FieldEditorScreen';
+import { FieldsScreen } from '../screens/fields/FieldsScreen';
 import { JobDetailScreen } from '../screens/job/JobDetailScreen';
 import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEditorScreen';
 import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
@@ -18,6 +21,7 @@ import type { MemberScreenProps, TabScreenProps } from './useAppNavigation';
 export const TAB_SCREENS: {
   [Name in keyof TabParams]?: ComponentType<TabScreenProps<Name>>;
 } = {
+  Fields: FieldsScreen,
   Settings: SettingsScreen,
   Today: TodayScreen,
 };
@@ -26,6 +30,8 @@ export const STACK_SCREENS: {
   [Name in keyof MemberStackParams]?: ComponentType<MemberScreenProps<Name>>;
 } = {
   DeviceStatus: DeviceStatusScreen,
+  FieldDetail: FieldDetailScreen,
+  FieldEditor: FieldEditorScreen,
   JobDetail: JobDetailScreen,
   OfflineAreaEditor: OfflineAreaEditorScreen,
   OfflineAreas: OfflineAreasScreen,

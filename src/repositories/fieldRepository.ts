@@ -1,6 +1,12 @@
-import { LIMITS, type Field } from '@swathline/domain';
+import {
+  LIMITS,
+  type ApplicationRecord,
+  type Field,
+  type Job,
+} from '@swathline/domain';
+import { sortBy } from 'es-toolkit';
 import type { SqlExecutor } from '../database/types';
-import { selectRows } from './entityRepository';
+import { findOpenJobs, selectRows } from './entityRepository';
 import { splitSearchWords } from './searchKeys';
 import { IN_JSON_ARRAY } from './sqlFragments';
 
@@ -48,5 +54,30 @@ export async function searchFields(
      ${' AND instr(search_text, ?)'.repeat(words.length)}
      ORDER BY sort_key, search_text, rowid LIMIT ? OFFSET ?`,
     [...(rowids ? [JSON.stringify(rowids)] : []), ...words, limit, offset],
+  );
+}
+
+/** By date, then in route order. */
+export async function findOpenJobsOfField(
+  executor: SqlExecutor,
+  fieldId: string,
+): Promise<Job[]> {
+  const jobs = await findOpenJobs(executor);
+  return sortBy(
+    jobs.filter(job => job.fieldIds.includes(fieldId)),
+    ['date', 'sequence'],
+  );
+}
+
+/** Newest first, void records included. */
+export function findRecordsOfField(
+  executor: SqlExecutor,
+  fieldId: string,
+): Promise<ApplicationRecord[]> {
+  return selectRows(
+    executor,
+    'record',
+    'WHERE field_id = ? ORDER BY start_at DESC',
+    [fieldId],
   );
 }

@@ -3,6 +3,7 @@ export * from './executeMutation';
 export * from './getJobNotices';
 export * from './getMergeTimestamp';
 export * from './jobProgress';
+export * from './permissions';
 export type {
   Actor,
   EntityQuery,

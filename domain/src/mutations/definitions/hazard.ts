@@ -1,11 +1,11 @@
-import { isDispatcher } from '../../model';
 import { getVersionedProperties } from '../mergeStrategies';
+import { canChangeHazard } from '../permissions';
 import type { EntityDefinition } from '../types';
 
 /** `fieldId` is not checked, because hazards outlive their field. */
 export const hazardDefinition: EntityDefinition<'hazard'> = {
   isPermitted: ({ current, actor }) =>
-    !current || current.createdBy === actor.id || isDispatcher(actor),
+    !current || canChangeHazard(current, actor),
   isVersioned: () => true,
   isDeletable: true,
   merge: change => ({

@@ -1,6 +1,7 @@
 import { RefusalError } from '../../api';
-import { getLoadId, isDispatcher } from '../../model';
+import { getLoadId } from '../../model';
 import { getSyncedProperties, selectLatestValues } from '../mergeStrategies';
+import { canMarkLoads } from '../permissions';
 import type { Change, EntityDefinition } from '../types';
 
 /** The properties that one mark writes; each merges by its own timestamp. */
@@ -30,12 +31,7 @@ export const loadDefinition: EntityDefinition<'load'> = {
   getRelatedQueries: ({ payload }) => ({ job: { ids: [payload.jobId] } }),
   isPermitted({ actor, relatedEntities }) {
     const job = relatedEntities.job?.[0];
-    return (
-      !job ||
-      actor.role === 'driver' ||
-      isDispatcher(actor) ||
-      job.assigneeHistory.includes(actor.id)
-    );
+    return !job || canMarkLoads(job, actor);
   },
   merge(change) {
     const { current, payload, mutation } = change;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   RefreshControl,
@@ -15,6 +15,7 @@ interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
   'onEndReached' | 'scrollEnabled'
 > {
+  ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
   getKey(item: Item): string;
   renderItem(item: Item, index: number): ReactElement | null;

@@ -1,0 +1,25 @@
+import { formatAcres, type Field } from '@swathline/domain';
+import { compact } from 'es-toolkit';
+import { FieldThumbnail, ListCard } from '../ui';
+
+interface FieldCardProps {
+  field: Field;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+/** "158.12 ac · Larkin Farms" */
+export function formatFieldSummary({ acres, customer }: Field): string {
+  return compact([formatAcres(acres), customer]).join(' · ');
+}
+
+export function FieldCard({ field, ...cardProps }: FieldCardProps) {
+  return (
+    <ListCard
+      {...cardProps}
+      title={field.name}
+      subtitle={formatFieldSummary(field)}
+      leading={<FieldThumbnail field={field} />}
+    />
+  );
+}

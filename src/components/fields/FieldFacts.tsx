@@ -1,0 +1,69 @@
+import {
+  formatDate,
+  formatDecimalDegrees,
+  formatDegreesMinutes,
+  formatNumber,
+  getCalendarDate,
+  type Field,
+} from '@swathline/domain';
+import type { ReactNode } from 'react';
+import { useToday } from '../../hooks/useClock';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { findRecordsOfField } from '../../repositories/fieldRepository';
+import { Briefing } from '../briefing/Briefing';
+import { QueryView, SectionCard, SectionRow, StatTiles } from '../ui';
+import { FieldHistory } from './FieldHistory';
+import { FieldJobs } from './FieldJobs';
+
+interface FieldFactsProps {
+  field: Field;
+  /** Follows the figures, where the map is not beside them. */
+  map: ReactNode;
+}
+
+export function FieldFacts({ field, map }: FieldFactsProps) {
+  const currentYear = useToday().slice(0, 4);
+  const recordsQuery = useLocalQuery({
+    queryKey: ['fieldRecords', field.id],
+    topics: ['record'],
+    read: ({ database }) => findRecordsOfField(database, field.id),
+  });
+  const validRecords =
+    recordsQuery.data?.filter(record => !record.voiding) ?? [];
+
+  function formatLastApplication(): string {
+    const [record] = validRecords;
+    if (!record) {
+      return '—';
+    }
+    const year = getCalendarDate(record.startAt, record.timezone).slice(0, 4);
+    return year === currentYear
+      ? formatDate(record.startAt, record.timezone, 'short')
+      : year;
+  }
+
+  return (
+    <>
+      <StatTiles
+        stats={[
+          { value: formatNumber(field.acres, 2), label: 'Acres' },
+          { value: formatNumber(validRecords.length), label: 'Applications' },
+          { value: formatLastApplication(), label: 'Last applied' },
+        ]}
+      />
+      {map}
+      <Briefing fields={[field]} />
+      <SectionCard title="Center of the field">
+        <SectionRow
+          icon="map-marker-outline"
+          label={formatDecimalDegrees(field.centroid)}
+          detail={formatDegreesMinutes(field.centroid)}
+        />
+      </SectionCard>
+      <FieldJobs fieldId={field.id} />
+      <QueryView query={recordsQuery}>
+        {records => <FieldHistory records={records} />}
+      </QueryView>
+    </>
+  );
+}
