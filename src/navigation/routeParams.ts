@@ -50,7 +50,8 @@ export type MemberStackParams = {
     | undefined;
   FieldImport: undefined;
   Products: undefined;
-  ProductEditor: { productId?: string; returnTo?: 'JobEditor' } | undefined;
+  ProductEditor:
+    { productId?: string; name?: string; returnTo?: 'JobEditor' } | undefined;
   Profile: undefined;
   OfflineAreas: undefined;
   OfflineAreaEditor: undefined;

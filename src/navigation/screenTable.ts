@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
 import { RecordingBar } from '../components/recording/RecordingBar';
 import { ConnectivityBanner } from '../components/sync/ConnectivityBanner';
+import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
+import { JobEditorScreen } from '../screens/dispatch/JobEditorScreen';
+import { ProductEditorScreen } from '../screens/dispatch/ProductEditorScreen';
+import { ProductsScreen } from '../screens/dispatch/ProductsScreen';
 import { FieldDetailScreen } from '../screens/fields/FieldDetailScreen';
 import { FieldEditorScreen } from '../screens/fields/FieldEditorScreen';
 import { FieldsScreen } from '../screens/fields/FieldsScreen';
@@ -22,6 +26,7 @@ export const TAB_SCREENS: {
   [Name in keyof TabParams]?: ComponentType<TabScreenProps<Name>>;
 } = {
   Fields: FieldsScreen,
+  Dispatch: DispatchScreen,
   Settings: SettingsScreen,
   Today: TodayScreen,
 };
@@ -33,8 +38,11 @@ export const STACK_SCREENS: {
   FieldDetail: FieldDetailScreen,
   FieldEditor: FieldEditorScreen,
   JobDetail: JobDetailScreen,
+  JobEditor: JobEditorScreen,
   OfflineAreaEditor: OfflineAreaEditorScreen,
   OfflineAreas: OfflineAreasScreen,
+  ProductEditor: ProductEditorScreen,
+  Products: ProductsScreen,
   Profile: ProfileScreen,
   RecordForm: RecordFormScreen,
   Recording: RecordingScreen,

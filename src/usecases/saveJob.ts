@@ -8,9 +8,9 @@ import {
   createJobUpsert,
   createSequenceEdits,
   isSameRoute,
+  pickPlanChanges,
 } from '../services/dispatch/jobEdits';
 import type { CommitResult } from '../sync/commitMutation';
-import { pickChangedValues } from '../sync/pickChangedValues';
 import type { UseCaseContext } from './UseCaseContext';
 
 export interface SaveJobInput {
@@ -61,7 +61,7 @@ export function saveJob(
       input,
     );
     const payload = {
-      ...pickChangedValues({ ...plan, sequence }, openedJob),
+      ...pickPlanChanges({ ...plan, sequence }, openedJob),
       ...(shouldSend && !openedJob?.sentAt && { status: 'sent' as const }),
     };
     const result = await commitMutation(

@@ -1,1 +1,2 @@
 export * from './orderByShortestRoute';
+export * from './proposeRouteOrder';

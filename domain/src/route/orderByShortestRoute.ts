@@ -42,6 +42,12 @@ export function getMixKey(
   return [job.carrierGalPerAc, job.carrierBasis, ...lines.sort()].join('|');
 }
 
+export function isStopMovable({
+  status,
+}: Pick<OrderableStop, 'status'>): boolean {
+  return MOVABLE_STATUSES.includes(status);
+}
+
 export function computeRouteLengthNm(points: readonly LonLat[]): number {
   return sumBy(getSegments(points), leg => computeDistanceNm(...leg));
 }
@@ -68,10 +74,7 @@ function createPathProblem(
   });
   return {
     costs,
-    isFixed: [
-      true,
-      ...stops.map(stop => !MOVABLE_STATUSES.includes(stop.status)),
-    ],
+    isFixed: [true, ...stops.map(stop => !isStopMovable(stop))],
   };
 }
 

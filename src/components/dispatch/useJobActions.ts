@@ -23,6 +23,7 @@ import {
   listJobActions,
   type JobActionName,
 } from './jobActions';
+import { getJobIds } from './dispatchRoutes';
 import { useJobPrompts } from './useJobPrompts';
 import { useSentToast } from './useSentToast';
 
@@ -30,8 +31,6 @@ const MAX_LISTED_DRAFTS = 4;
 
 /** Resolves false when the user backs out. */
 type ActionHandler = (jobs: [JobDetails, ...JobDetails[]]) => Promise<boolean>;
-
-const getJobIds = (jobs: JobDetails[]) => jobs.map(({ job }) => job.id);
 
 function useActionHandlers(): Record<JobActionName, ActionHandler> {
   const services = useMemberServices();

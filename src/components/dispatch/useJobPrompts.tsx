@@ -1,19 +1,15 @@
 import { formatCount, type JobDetails } from '@swathline/domain';
 import { compact, uniq } from 'es-toolkit';
 import type { Reassignment } from '../../usecases/reassignJobs';
-import { FooterButton, useActionSheet, useDialog } from '../ui';
-import {
-  describeAssignee,
-  describeJobs,
-  describeMissingProperties,
-} from './describeJobs';
+import { FooterButton, useDialog } from '../ui';
+import { describeJobs, describeMissingProperties } from './describeJobs';
 import { JobDateSheet } from './JobDateSheet';
 import {
   listCapacityChanges,
   listOversizedLoads,
   ReassignSheet,
 } from './ReassignSheet';
-import { useAssignableMembers } from './useAssignableMembers';
+import { useAssigneeMenu } from './useAssigneeMenu';
 
 type Jobs = readonly JobDetails[];
 
@@ -31,22 +27,13 @@ function describeRepeat(jobs: Jobs): string {
 /** The questions that job actions ask. Each resolves null when it is dismissed. */
 export function useJobPrompts() {
   const showDialog = useDialog();
-  const showActionSheet = useActionSheet();
-  const members = useAssignableMembers();
+  const askAssignee = useAssigneeMenu();
 
   async function askReassignment(jobs: Jobs): Promise<Reassignment | null> {
-    const canUnassign = jobs.every(({ job }) => job.status === 'draft');
-    const choice = await showActionSheet({
+    const choice = await askAssignee({
       title: `Assign ${describeJobs(jobs)}`,
-      actions: [...members, ...(canUnassign ? [null] : [])].map(member => ({
-        value: { assignee: member, usesRigCapacity: true },
-        label: member?.name ?? 'Unassigned',
-        detail: member ? describeAssignee(member) : undefined,
-        icon: member ? 'account-outline' : 'account-off-outline',
-        isSelected: jobs.every(
-          ({ job }) => job.assigneeId === (member?.id ?? null),
-        ),
-      })),
+      currentIds: jobs.map(({ job }) => job.assigneeId),
+      canUnassign: jobs.every(({ job }) => job.status === 'draft'),
     });
     const assignee = choice?.assignee;
     const needsDecision =
@@ -57,7 +44,7 @@ export function useJobPrompts() {
       ? showDialog<Reassignment | null>(close => (
           <ReassignSheet jobs={jobs} assignee={assignee} onClose={close} />
         ))
-      : choice;
+      : choice && { ...choice, usesRigCapacity: true };
   }
 
   function askNewDate(jobs: Jobs) {

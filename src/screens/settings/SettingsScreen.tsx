@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { ProductsSection } from '../../components/products/ProductsSection';
 import { DeviceSection } from '../../components/settings/DeviceSection';
 import { DisplaySection } from '../../components/settings/DisplaySection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
@@ -45,6 +46,7 @@ function SettingsList() {
   return (
     <Screen title="Settings" subtitle={useOperation().name}>
       <ProfileSection />
+      <ProductsSection />
       <DeviceSection />
       <DisplaySection />
       <SignOutButton />

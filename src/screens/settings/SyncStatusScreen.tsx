@@ -1,4 +1,4 @@
-import { summarizeUnsentChanges } from '../../components/sync/summarizeUnsentChanges';
+import { useUnsentChanges } from '../../components/sync/useUnsentChanges';
 import { SyncOverview } from '../../components/sync/SyncOverview';
 import { UnsentChangeCard } from '../../components/sync/UnsentChangeCard';
 import {
@@ -11,8 +11,6 @@ import {
 import { useMemberServices } from '../../context/SessionContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNowMs } from '../../hooks/useClock';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { OUTBOX_TOPIC } from '../../repositories/outboxEntry';
 
 const AGE_REFRESH_INTERVAL_MS = 15_000;
 
@@ -20,11 +18,7 @@ export function SyncStatusScreen() {
   const { syncCoordinator } = useMemberServices();
   const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
   const syncNow = useAsyncAction(() => syncCoordinator.syncNow());
-  const changesQuery = useLocalQuery({
-    queryKey: ['unsentChanges'],
-    topics: [OUTBOX_TOPIC, 'field', 'hazard', 'job', 'product'],
-    read: ({ database }) => summarizeUnsentChanges(database),
-  });
+  const changesQuery = useUnsentChanges();
 
   return (
     <Screen

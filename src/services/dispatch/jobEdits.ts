@@ -1,4 +1,9 @@
-import type { Job, JobPlan, Payload } from '@swathline/domain';
+import {
+  getJobPlan,
+  type Job,
+  type JobPlan,
+  type Payload,
+} from '@swathline/domain';
 import { pickChangedValues } from '../../sync/pickChangedValues';
 import {
   findNextSequence,
@@ -13,6 +18,16 @@ export function createJobUpsert(
   payload: Payload<'job'>,
 ): CommitInput {
   return { entity: 'job', entityId: jobId, op: 'upsert', payload };
+}
+
+export function pickPlanChanges(
+  plan: JobPlan,
+  previous: JobPlan | undefined,
+): Partial<JobPlan> {
+  return pickChangedValues(plan, previous, [
+    ['capacity', 'capacityUnit'],
+    ['carrierGalPerAc', 'carrierBasis'],
+  ]);
 }
 
 export function isSameRoute(a: RouteKey, b: RouteKey): boolean {
@@ -40,7 +55,10 @@ export function editJobPlans(
   return database.runTransaction(async transaction => {
     const jobs = await findRowsByIds(transaction, 'job', jobIds);
     for (const job of jobs.filter(({ deleted }) => !deleted)) {
-      const changes = pickChangedValues(getValues(job), job);
+      const changes = pickPlanChanges(
+        { ...getJobPlan(job), ...getValues(job) },
+        job,
+      );
       const route = { ...job, ...changes };
       if (!isSameRoute(job, route)) {
         changes.sequence = await findNextSequence(transaction, route);

@@ -1,4 +1,8 @@
-import { amountUnitSchema, tileLayerNameSchema } from '@swathline/domain';
+import {
+  amountUnitSchema,
+  lonLatSchema,
+  tileLayerNameSchema,
+} from '@swathline/domain';
 import { z } from 'zod';
 
 /** Settings of this device. `catch` supplies the default for a missing or unknown stored value. */
@@ -13,6 +17,8 @@ export const preferencesSchema = z.object({
   coordinateFormat: z
     .enum(['decimalDegrees', 'degreesMinutes'])
     .catch('decimalDegrees'),
+  /** Where "Order by shortest route" starts, usually the airstrip. */
+  routeStartPoint: lonLatSchema.nullable().catch(null),
   hasAnsweredNotificationOffer: z.boolean().catch(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
