@@ -1,5 +1,5 @@
 import type { JobDetails } from '@swathline/domain';
-import { useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
 import { keyBy } from 'es-toolkit';
 import { useCurrentMember } from '../context/SessionContext';
 import {
@@ -45,11 +45,12 @@ export function useDayJobs(
       const previousJobs = keyBy(listAllJobs(previous), ({ job }) => job.id);
       const shareJob = (details: JobDetails) =>
         shareJobDetails(previousJobs[details.job.id], details);
-      return {
+      // Placeholder data passes through here on every render, so an equal day must keep its identity.
+      return replaceEqualDeep(previous, {
         ...next,
         jobs: next.jobs.map(shareJob),
         earlierJobs: next.earlierJobs.map(shareJob),
-      };
+      });
     },
   });
 }
