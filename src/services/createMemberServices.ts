@@ -3,6 +3,8 @@ import { createJobNotifier } from './createJobNotifier';
 import { createMemberCore, type MemberOptions } from './createMemberCore';
 import { LocationService } from './location';
 import { combineServices } from './memberLifecycle';
+import { createPositionCache } from './positions/createPositionCache';
+import { PositionPublisher } from './positions/PositionPublisher';
 import { TrackRecorder } from './recording/TrackRecorder';
 import { MapTiles } from './tiles/MapTiles';
 
@@ -16,18 +18,24 @@ export async function createMemberServices(options: MemberOptions) {
   });
   const mapTiles = new MapTiles(core);
   const trackRecorder = new TrackRecorder(core, locationService);
+  const positionPublisher = new PositionPublisher(core, locationService);
+  const positionCache = createPositionCache(core);
   const jobChangeTracker = createJobChangeTracker(core);
   return {
     ...core,
     jobChangeTracker,
     locationService,
     mapTiles,
+    positionCache,
+    positionPublisher,
     trackRecorder,
     lifecycle: combineServices(
       [
         coreService,
         locationService,
         trackRecorder,
+        positionPublisher,
+        positionCache,
         createJobNotifier(core),
         jobChangeTracker,
         mapTiles,

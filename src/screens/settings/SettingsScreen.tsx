@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ProductsSection } from '../../components/products/ProductsSection';
+import { HandOffSection } from '../../components/handoff/HandOffSection';
+import { PositionSharingSwitch } from '../../components/positions/PositionSharingSwitch';
 import { DeviceSection } from '../../components/settings/DeviceSection';
 import { DisplaySection } from '../../components/settings/DisplaySection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
@@ -48,7 +50,9 @@ function SettingsList() {
       <ProfileSection />
       <ProductsSection />
       <DeviceSection />
+      <PositionSharingSwitch title="Position sharing" />
       <DisplaySection />
+      <HandOffSection />
       <SignOutButton />
     </Screen>
   );

@@ -11,7 +11,7 @@ export const preferencesSchema = z.object({
   /** The unit that leads; the other stays visible. */
   amountUnit: amountUnitSchema.catch('gal'),
   mapLayer: tileLayerNameSchema.catch('satellite'),
-  /** null asks at each hand-off. */
+  /** null asks at the next hand-off. */
   flightApp: z.enum(['foreFlight', 'garminPilot']).nullable().catch(null),
   roadApp: z.enum(['appleMaps', 'googleMaps', 'waze']).nullable().catch(null),
   coordinateFormat: z
