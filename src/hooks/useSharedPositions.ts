@@ -34,14 +34,14 @@ export function useSharedPositions() {
     refetchInterval: POLL_INTERVAL_MS,
     staleTime: 0,
   });
-  const { data: positions = [] } = useLocalQuery({
+  const { data: drivers = [] } = useLocalQuery({
     queryKey: ['sharedPositions'],
     topics: SHARED_POSITION_TOPICS,
     read: ({ database }) => findSharedPositions(database, memberId),
   });
   const deviceTimeMs = useNowMs(POLL_INTERVAL_MS, 'device');
   return {
-    positions,
+    drivers,
     serverTimeMs: deviceTimeMs + (poll.data?.serverOffsetMs ?? syncOffsetMs),
   };
 }

@@ -9,6 +9,7 @@ import { FieldDetailScreen } from '../screens/fields/FieldDetailScreen';
 import { FieldEditorScreen } from '../screens/fields/FieldEditorScreen';
 import { FieldsScreen } from '../screens/fields/FieldsScreen';
 import { JobDetailScreen } from '../screens/job/JobDetailScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEditorScreen';
 import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
 import { RecordFormScreen } from '../screens/recording/RecordFormScreen';
@@ -27,6 +28,7 @@ export const TAB_SCREENS: {
 } = {
   Fields: FieldsScreen,
   Dispatch: DispatchScreen,
+  Map: MapScreen,
   Settings: SettingsScreen,
   Today: TodayScreen,
 };

@@ -17,6 +17,8 @@ const STORAGE_KEY = 'operation';
 export const SHARED_POSITION_TOPICS = [LATEST_POSITIONS.name, 'member'];
 
 export interface SharedPosition {
+  /** The rig's ID, or the member's name without one. */
+  name: string;
   member: Member;
   position: PositionPing;
 }
@@ -44,6 +46,8 @@ export async function findSharedPositions(
     const position = pings.find(ping => ping.memberId === member.id);
     const isShown =
       member.shareLocation && !member.isRemoved && member.id !== ownMemberId;
-    return position && isShown ? { member, position } : [];
+    return position && isShown
+      ? { name: member.rigId || member.name, member, position }
+      : [];
   });
 }

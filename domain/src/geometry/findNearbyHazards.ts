@@ -47,10 +47,10 @@ export interface HazardProximity {
   isDownwind: boolean;
 }
 
-export type NearbyHazard = HazardProximity & { id: string } & (
-    | { kind: 'hazard'; hazard: Hazard }
-    | { kind: 'obstacle'; obstacle: Obstacle }
-  );
+export type HazardSource =
+  { kind: 'hazard'; hazard: Hazard } | { kind: 'obstacle'; obstacle: Obstacle };
+
+export type NearbyHazard = HazardProximity & HazardSource & { id: string };
 
 export interface HazardCandidates {
   hazards?: readonly Hazard[];
@@ -59,7 +59,7 @@ export interface HazardCandidates {
   windFromDeg?: number | null;
 }
 
-export function isDriftSensitive(entry: NearbyHazard): boolean {
+export function isDriftSensitive(entry: HazardSource): boolean {
   return (
     entry.kind === 'hazard' && DRIFT_SENSITIVE_TYPES.includes(entry.hazard.type)
   );

@@ -4,7 +4,7 @@ import {
   formatNumber,
   HAZARD_TYPE_LABELS,
 } from '../format';
-import type { NearbyHazard } from '../geometry';
+import type { HazardSource, NearbyHazard } from '../geometry';
 import type { Hazard, HazardType, Obstacle } from '../model';
 
 /** Never "clear": towers under 200 ft are often absent from the FAA file. */
@@ -21,7 +21,7 @@ export interface HazardDescription {
   detail: string;
 }
 
-export function describeNearbyHazard(entry: NearbyHazard): HazardDescription {
+export function describeNearbyHazard(entry: HazardSource): HazardDescription {
   if (entry.kind === 'hazard') {
     const { type, heightFt, note } = entry.hazard;
     return {

@@ -1,2 +1,3 @@
+export * from './describeDirectCourse';
 export * from './orderByShortestRoute';
 export * from './proposeRouteOrder';

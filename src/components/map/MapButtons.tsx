@@ -31,6 +31,7 @@ interface MapButtonsProps {
   layout: MapButtonLayout;
   view: MapCameraControls;
   fitLabel: string;
+  onFitPress(): void;
   canFollow: boolean;
 }
 
@@ -72,6 +73,7 @@ export function MapButtons({
   layout,
   view,
   fitLabel,
+  onFitPress,
   canFollow,
 }: MapButtonsProps) {
   const appearance = { variant: 'floating', size: layout.size } as const;
@@ -83,7 +85,7 @@ export function MapButtons({
           {...appearance}
           icon="fit-to-screen-outline"
           label={fitLabel}
-          onPress={view.showBounds}
+          onPress={onFitPress}
         />
       </View>
       <View style={styles.group}>

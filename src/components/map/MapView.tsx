@@ -129,6 +129,10 @@ export function MapView({
               layout={layout.buttonLayout}
               view={view}
               fitLabel={props.fitLabel ?? 'Show everything'}
+              onFitPress={() => {
+                view.showBounds();
+                props.onFitPress?.();
+              }}
               canFollow={showsOwnPosition}
             />
           )

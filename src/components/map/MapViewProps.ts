@@ -13,6 +13,7 @@ export interface MapViewProps {
   /** Once the user has moved the map, it returns to `fitBounds` only when this changes. Defaults to the bounds themselves. */
   fitKey?: string;
   fitLabel?: string;
+  onFitPress?(): void;
   /** Also draws the operation's fields, hazards and FAA obstacles in view. */
   operationLayer?: OperationAppearance;
   /** large is 52 px, for use in flight. none also makes the map ignore touches. */

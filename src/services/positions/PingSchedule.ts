@@ -1,10 +1,8 @@
-import { computeDistanceM } from '@swathline/domain';
+import { computeDistanceM, MIN_MOVING_SPEED_MPS } from '@swathline/domain';
 import type { LocationFix } from '../../device';
 
 const PING_INTERVAL_MS = 30_000;
 const RETRY_DELAY_MS = 5000;
-/** About 3 mph, above the speed noise of a receiver at rest. */
-const MIN_MOVING_SPEED_MPS = 1.5;
 const MIN_DISPLACEMENT_M = 15;
 const MAX_ACCURACY_M = 200;
 

@@ -1,10 +1,6 @@
 import {
-  computeBearingDeg,
   computeDestination,
-  computeDistanceM,
-  formatBearing,
-  formatDistance,
-  METERS_PER_NAUTICAL_MILE,
+  describeDirectCourse,
   type LonLat,
 } from '@swathline/domain';
 import { range } from 'es-toolkit';
@@ -19,9 +15,10 @@ export function buildDirectToFeatures(
   origin: LonLat,
   destination: LonLat,
 ): MapFeatures {
-  const bearingDeg = computeBearingDeg(origin, destination);
-  const distanceM = computeDistanceM(origin, destination);
-  const text = `${formatBearing(bearingDeg)}T · ${formatDistance(distanceM / METERS_PER_NAUTICAL_MILE, 'NM')}`;
+  const { bearingDeg, distanceM, text } = describeDirectCourse(
+    origin,
+    destination,
+  );
   const innerPoints = range(SEGMENT_LENGTH_M, distanceM, SEGMENT_LENGTH_M).map(
     offsetM => computeDestination(origin, bearingDeg, offsetM),
   );

@@ -9,7 +9,15 @@ export interface MapDriver {
   position: PositionPing;
 }
 
-function shortenName(name: string): string {
+export function isPositionStale(
+  position: PositionPing,
+  serverTimeMs: number,
+): boolean {
+  return serverTimeMs - position.at > STALE_POSITION_AGE_MS;
+}
+
+/** For a marker's caption. */
+export function shortenName(name: string): string {
   const characters = [...name];
   return characters.length > MAX_NAME_LENGTH
     ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
@@ -23,7 +31,7 @@ export function buildDriverFeatures(
 ): MapFeatures {
   const markers = drivers.map(({ name, position }) => {
     const age = formatTimeAgo(position.at, serverTimeMs);
-    const isStale = serverTimeMs - position.at > STALE_POSITION_AGE_MS;
+    const isStale = isPositionStale(position, serverTimeMs);
     return createMarker(
       { kind: 'driver', id: position.memberId },
       [position.lon, position.lat],

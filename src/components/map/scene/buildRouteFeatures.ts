@@ -14,7 +14,9 @@ import {
 export interface MapStop {
   /** Unique on the map; a press reports `{kind: 'stop', id}`. */
   id: string;
-  stopNumber: number;
+  /** undefined for a stop outside the day's order, which gets an icon instead. */
+  stopNumber: number | undefined;
+  caption?: string;
   field: Pick<Field, 'id' | 'name' | 'boundary' | 'centroid'>;
   isCompleted?: boolean;
   /** The marker's colour until the stop is completed; primary by default. */
@@ -30,10 +32,11 @@ function createStopMarker(stop: MapStop, isSelected: boolean): FeatureMarker {
       shape: 'badge',
       tone: isCompleted ? 'success' : tone,
       diameterPx: 30,
-      text: String(stopNumber),
+      ...(stopNumber ? { text: String(stopNumber) } : { icon: 'history' }),
+      caption: stop.caption,
       isSelected,
     },
-    `Stop ${stopNumber}, ${field.name}${isCompleted ? ', completed' : ''}`,
+    `${stopNumber ? `Stop ${stopNumber}` : 'Stop'}, ${field.name}${isCompleted ? ', completed' : ''}`,
   );
 }
 
@@ -46,7 +49,7 @@ export function buildRouteFeatures(
     createStopMarker(stop, stop.id === selectedStopId),
   );
   const routeLine = {
-    id: 'route',
+    id: `route:${stops[0]?.id}`,
     points: markers.map(marker => marker.point),
     color: MAP_COLORS.lightCasing,
     width: 2,

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { useLocationProblem } from '../../hooks/useOwnPosition';
+import { SPACING } from '../../theme';
+import {
+  HAND_OFF_OPTIONS_LABEL,
+  HandOffButton,
+} from '../handoff/HandOffButton';
+import type { HandOffStop } from '../handoff/handOffTexts';
+import { useHandOff } from '../handoff/useHandOff';
+import { LocationNotice } from '../map';
+import { Button, IconButton, Row, type ButtonProps } from '../ui';
+
+interface DestinationActionsProps {
+  destination: HandOffStop;
+  onDirectTo(): void;
+  openAction?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+export function DestinationActions({
+  destination,
+  onDirectTo,
+  openAction,
+}: DestinationActionsProps) {
+  const handOff = useHandOff();
+  return (
+    <>
+      <Row canWrap style={styles.row}>
+        <Button
+          icon="ray-start-arrow"
+          label="Direct to"
+          disabled={useLocationProblem() !== null}
+          style={styles.button}
+          onPress={onDirectTo}
+        />
+        <HandOffButton stops={[destination]} style={styles.button} />
+        {openAction && (
+          <Button {...openAction} variant="outlined" style={styles.button} />
+        )}
+        <IconButton
+          variant="outlined"
+          icon="dots-horizontal"
+          label={HAND_OFF_OPTIONS_LABEL}
+          onPress={() => handOff([destination], { shouldAsk: true })}
+        />
+      </Row>
+      <LocationNotice message="Direct to needs it." style={styles.notice} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6, marginTop: SPACING.xs },
+  button: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  notice: { marginTop: SPACING.xs },
+});
