@@ -27,6 +27,8 @@ const recordDraftSchema = z.object({
   startAt: timestampSchema,
   prefill: recordPrefillSchema,
   track: draftTrackSchema.nullable(),
+  /** False without a track, and for a track that another device recorded. */
+  isRecordedLocally: z.boolean(),
 });
 
 /** A record that is not saved yet. It exists from the start of its recording. */
@@ -60,13 +62,14 @@ export function hasOpenTrack(draft: RecordDraft): draft is TrackedDraft {
   return draft.track?.endAt === null;
 }
 
-/** A draft is blank when it has neither a track nor an entered value. */
+/** A draft is blank when this device holds neither a recording nor an entered value for it. */
 async function readDrafts(executor: SqlExecutor) {
   const drafts = await listDrafts(executor, RECORD_DRAFT);
   const changes = await listDrafts(executor, RECORD_FORM_CHANGES);
   return drafts.map(({ value: draft }) => ({
     draft,
-    isBlank: !draft.track && !changes.some(({ key }) => key === draft.id),
+    isBlank:
+      !draft.isRecordedLocally && !changes.some(({ key }) => key === draft.id),
   }));
 }
 

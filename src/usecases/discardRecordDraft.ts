@@ -1,4 +1,5 @@
 import { findDraft } from '../repositories/draftRepository';
+import { findRowsByParentIds } from '../repositories/entityRepository';
 import {
   deleteRecordDraft,
   RECORD_DRAFT,
@@ -20,7 +21,16 @@ export async function discardRecordDraft(
   const photos = await database.runTransaction(async transaction => {
     const draft = await findDraft(transaction, RECORD_DRAFT, draftId);
     const changes = await findDraft(transaction, RECORD_FORM_CHANGES, draftId);
-    if (draft?.track) {
+    const records = await findRowsByParentIds(
+      transaction,
+      'record',
+      draft ? [draft.jobId] : [],
+    );
+    // A track whose record was saved on another device is no mistake.
+    if (
+      draft?.track &&
+      !records.some(record => record.trackId === draft.track?.id)
+    ) {
       await commitMutation(
         createTrackUpsert({ ...draft, track: draft.track }, true),
         transaction,

@@ -1,5 +1,6 @@
-import type { RecordFormValues } from '@swathline/domain';
+import type { RecordFormValues, Track } from '@swathline/domain';
 import { findDraft, saveDraft } from '../repositories/draftRepository';
+import { findJobDetails } from '../repositories/jobRepository';
 import {
   hasOpenTrack,
   isSameJobField,
@@ -21,6 +22,18 @@ export interface OpenedRecordDraft {
   sharesField: boolean;
 }
 
+/** A closed track of the member's without a record. Its draft is on another device, or was lost with one. */
+async function findUnrecordedTrack(
+  { database, memberId }: UseCaseContext,
+  { jobId, fieldId }: JobFieldKey,
+): Promise<Track | undefined> {
+  return (await findJobDetails(database, jobId))?.stops
+    .find(stop => stop.field.id === fieldId)
+    ?.progress.unrecordedTracks.find(
+      track => track.createdBy === memberId && track.endAt !== null,
+    );
+}
+
 async function findOrCreateDraft(
   context: UseCaseContext,
   jobField: JobFieldKey,
@@ -34,7 +47,11 @@ async function findOrCreateDraft(
       ? trackRecorder.closeRecording()
       : existingDraft;
   }
-  const draft = await createRecordDraft(context, jobField);
+  const track = await findUnrecordedTrack(context, jobField);
+  const draft = {
+    ...(await createRecordDraft(context, jobField)),
+    ...(track && { track, startAt: track.startAt }),
+  };
   await database.runTransaction(transaction =>
     saveDraft(transaction, RECORD_DRAFT, draft.id, draft),
   );
@@ -42,8 +59,8 @@ async function findOrCreateDraft(
 }
 
 /**
- * For a field, opens its oldest draft, closing that draft's recording if it is open, or creates one
- * without a track. Resolves null for a `draftId` that was saved or discarded.
+ * For a field, opens its oldest draft, closing that draft's recording if it is open, or creates one.
+ * Resolves null for a `draftId` that was saved or discarded.
  */
 export async function openRecordDraft(
   context: UseCaseContext,

@@ -215,6 +215,27 @@ describe('saveRecord', () => {
     ]);
   });
 
+  it('links the track that another device recorded, whose draft can then be discarded', async () => {
+    const { pilot, job, addDevice, flyField, openDraft, getOfficeView } =
+      await startRecordCrew();
+    await flyField();
+    const { draft } = await openDraft();
+    await pilot.syncNow();
+    const tablet = addDevice();
+    await tablet.signIn(pilot.account);
+    const opened = (await openRecordDraft(tablet.member, job))!;
+    expect(await listSignOutBlockers(tablet.member)).toEqual([]);
+    await saveRecord(tablet.member, opened.draft.id, submitRecordForm(opened));
+    await tablet.syncNow();
+    await pilot.syncNow();
+    await discardRecordDraft(pilot.member, draft.id);
+
+    expect(await getOfficeView()).toMatchObject({
+      records: [{ trackId: draft.track?.id, endAt: TEST_TIME_MS + 3000 }],
+      tracks: [{ isMistake: false }],
+    });
+  });
+
   it('names a photo whose file is missing, and keeps the draft', async () => {
     const { pilot, flyField, takePhoto, saveDraftRecord } =
       await startRecordCrew();

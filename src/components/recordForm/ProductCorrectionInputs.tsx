@@ -58,7 +58,7 @@ export function ProductCorrectionInputs({
 
   return (
     <Column gap="xs">
-      <EqualColumns>
+      <EqualColumns minColumnWidth={120}>
         <LabeledTextInput
           label="Rate"
           aria-label={`Rate of ${total.name}`}

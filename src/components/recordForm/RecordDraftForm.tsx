@@ -21,6 +21,7 @@ import { DraftTrackThumbnail } from './DraftTrackThumbnail';
 import { EquipmentStep } from './EquipmentStep';
 import { LastWeatherOffer } from './LastWeatherOffer';
 import { PhotosStep } from './PhotosStep';
+import { RecordStepColumns } from './RecordStepColumns';
 import { useConfirmRecord } from './useConfirmRecord';
 import { useFormPhotos } from './useFormPhotos';
 import { useRecordDraftForm } from './useRecordDraftForm';
@@ -82,15 +83,20 @@ export function RecordDraftForm(opened: OpenedRecordDraft) {
       }
     >
       <DraftNotices {...opened} />
-      <AppliedStep
-        form={form}
-        prefill={draft.prefill}
-        thumbnail={<DraftTrackThumbnail draft={draft} />}
-        note={draft.track ? undefined : 'No track: check the times'}
-      />
-      <WeatherStep form={form} offer={<LastWeatherOffer form={form} />} />
-      <EquipmentStep form={form} method={subject.method} />
-      <PhotosStep form={form} photoGrid={photos} />
+      <RecordStepColumns
+        firstStep={
+          <AppliedStep
+            form={form}
+            prefill={draft.prefill}
+            thumbnail={<DraftTrackThumbnail draft={draft} />}
+            note={draft.track ? undefined : 'No track: check the times'}
+          />
+        }
+      >
+        <WeatherStep form={form} offer={<LastWeatherOffer form={form} />} />
+        <EquipmentStep form={form} method={subject.method} />
+        <PhotosStep form={form} photoGrid={photos} />
+      </RecordStepColumns>
       {draftStatus !== 'empty' && (
         <Row canWrap justify="space-between">
           <Button

@@ -35,7 +35,7 @@ export function WeatherStep({ form: { control }, offer }: WeatherStepProps) {
       note={describeTypedWind(...windTexts, useLocale())}
     >
       {offer}
-      <EqualColumns>
+      <EqualColumns minColumnWidth={78}>
         <FormNumberInput
           control={control}
           name="windMph"

@@ -5,7 +5,7 @@ import {
   type RecordPrefill,
   type RecordTimes,
 } from '@swathline/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useMemberServices } from '../../context/SessionContext';
 import { useLocale } from '../../hooks/useLocale';
@@ -16,6 +16,12 @@ export type RecordForm = UseFormReturn<
   unknown,
   RecordFormOutput
 >;
+
+/** A change of the key's value can clear the other value's error. */
+const DEPENDENT_NAMES: Record<string, keyof RecordFormValues> = {
+  isPartial: 'acresApplied',
+  windMph: 'windDir',
+};
 
 /** The form that the record steps edit. Its arguments are read once. */
 export function useRecordForm(
@@ -33,5 +39,21 @@ export function useRecordForm(
       getNowMs: () => serverClock.getTimeMs(),
     }),
   );
-  return useSchemaForm(schema, initialValues);
+  const form = useSchemaForm(schema, initialValues);
+  const { getFieldState, subscribe, trigger } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name = '' }) {
+          const dependentName = DEPENDENT_NAMES[name];
+          if (dependentName && getFieldState(dependentName).invalid) {
+            void trigger(dependentName);
+          }
+        },
+      }),
+    [getFieldState, subscribe, trigger],
+  );
+  return form;
 }

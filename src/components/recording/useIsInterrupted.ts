@@ -4,6 +4,8 @@ import { useRecorderState } from './useRecorderState';
 
 /** True after a kill or a failed Stop: the track is open and takes no fixes. */
 export function useIsInterrupted({ store }: Recording): boolean {
-  const { isClosing } = useRecorderState();
-  return useStore(store, state => state.suspendedAt !== null) && !isClosing;
+  const { isTransitioning } = useRecorderState();
+  return (
+    useStore(store, state => state.suspendedAt !== null) && !isTransitioning
+  );
 }

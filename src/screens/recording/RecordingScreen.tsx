@@ -10,7 +10,7 @@ import type { JobFieldKey } from '../../repositories/recordDraftRepository';
 
 export function RecordingScreen({ route }: MemberScreenProps<'Recording'>) {
   const jobField = route.params;
-  const { recording, cappedDraft } = useRecorderState();
+  const { recording, cappedDraft, isTransitioning } = useRecorderState();
   const { run: start, isPending, errorMessage } = useStartRecording();
   const [attemptedJobField, setAttemptedJobField] = useState<JobFieldKey>();
   const [hasShownRecording, setHasShownRecording] = useState(false);
@@ -27,7 +27,10 @@ export function RecordingScreen({ route }: MemberScreenProps<'Recording'>) {
   if (recording) {
     return <RecordingView key={recording.draft.id} recording={recording} />;
   }
-  const isStarting = isPending || (jobField && jobField !== attemptedJobField);
+  const isStarting =
+    isPending ||
+    isTransitioning ||
+    (jobField && jobField !== attemptedJobField);
   if (cappedDraft && !isStarting) {
     return <RecordingCapped draft={cappedDraft} onStart={start} />;
   }

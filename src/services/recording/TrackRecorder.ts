@@ -23,7 +23,8 @@ import { commitClosedTrack, commitOpenTrack } from './trackStorage';
 
 export interface RecorderState {
   recording: Recording | null;
-  isClosing: boolean;
+  /** True during a start, resume or close, when `recording` passes through intermediate states. */
+  isTransitioning: boolean;
   /** The draft whose track the duration limit closed, until the member dismisses the notice. */
   cappedDraft: TrackedDraft | null;
 }
@@ -32,7 +33,7 @@ export interface RecorderState {
 export class TrackRecorder implements MemberService {
   readonly store = createStore<RecorderState>(() => ({
     recording: null,
-    isClosing: false,
+    isTransitioning: false,
     cappedDraft: null,
   }));
   private lastTransition: Promise<unknown> = Promise.resolve();
@@ -83,8 +84,9 @@ export class TrackRecorder implements MemberService {
           pointCount: 0,
           swathWidthFt,
         };
-        await commitOpenTrack(this.core, { ...draft, track });
-        const recording = this.createRecording({ ...draft, track });
+        const trackedDraft = { ...draft, track, isRecordedLocally: true };
+        await commitOpenTrack(this.core, trackedDraft);
+        const recording = this.createRecording(trackedDraft);
         this.store.setState({ recording, cappedDraft: null });
       }
       this.recording?.resumeSampling();
@@ -163,28 +165,22 @@ export class TrackRecorder implements MemberService {
     if (!recording) {
       return null;
     }
-    this.store.setState({ isClosing: true });
-    try {
-      recording.suspendSampling();
-      if (!(await recording.flushPoints())) {
-        throw new RefusalError(
-          'in_use',
-          'The track could not be saved. Keep Swathline open, free some storage, then try again.',
-        );
-      }
-      const { startAt } = recording.draft.track;
-      const nowMs = core.adapters.clock.getTimeMs();
-      const draft = await commitClosedTrack(core, recording.draft, {
-        endAt:
-          startAt + getElapsedMs(startAt, recording.store.getState(), nowMs),
-        isMistake,
-      });
-      recording.coverage.cancelReplay();
-      this.store.setState({ recording: null });
-      return draft;
-    } finally {
-      this.store.setState({ isClosing: false });
+    recording.suspendSampling();
+    if (!(await recording.flushPoints())) {
+      throw new RefusalError(
+        'in_use',
+        'The track could not be saved. Keep Swathline open, free some storage, then try again.',
+      );
     }
+    const { startAt } = recording.draft.track;
+    const nowMs = core.adapters.clock.getTimeMs();
+    const draft = await commitClosedTrack(core, recording.draft, {
+      endAt: startAt + getElapsedMs(startAt, recording.store.getState(), nowMs),
+      isMistake,
+    });
+    recording.coverage.cancelReplay();
+    this.store.setState({ recording: null });
+    return draft;
   }
 
   private showNotification(draft: TrackedDraft, title: string, body: string) {
@@ -208,7 +204,12 @@ export class TrackRecorder implements MemberService {
   private runTransition<Result>(
     transition: () => Promise<Result>,
   ): Promise<Result> {
-    const result = this.lastTransition.then(transition);
+    const result = this.lastTransition.then(() => {
+      this.store.setState({ isTransitioning: true });
+      return transition().finally(() =>
+        this.store.setState({ isTransitioning: false }),
+      );
+    });
     this.lastTransition = result.catch(noop);
     return result;
   }

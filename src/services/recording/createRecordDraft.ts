@@ -48,6 +48,14 @@ export function createRecordDraft(
       records: await findRowsByParentIds(transaction, 'record', [jobId]),
     });
     const startAt = Math.round(serverClock.getTimeMs());
-    return { id: createUuid(), jobId, fieldId, startAt, prefill, track: null };
+    return {
+      id: createUuid(),
+      jobId,
+      fieldId,
+      startAt,
+      prefill,
+      track: null,
+      isRecordedLocally: false,
+    };
   });
 }
