@@ -29,6 +29,8 @@ const recordDraftSchema = z.object({
   track: draftTrackSchema.nullable(),
   /** False without a track, and for a track that another device recorded. */
   isRecordedLocally: z.boolean(),
+  /** The live coverage when the track closed. It is shown, and never becomes `acresApplied`. */
+  estimatedAcres: z.number().nullish(),
 });
 
 /** A record that is not saved yet. It exists from the start of its recording. */

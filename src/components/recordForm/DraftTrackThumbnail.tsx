@@ -1,42 +1,38 @@
-import { computeCoverage, decodeTrack, formatNumber } from '@swathline/domain';
+import { decodeTrack, formatNumber } from '@swathline/domain';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { RecordDraft } from '../../repositories/recordDraftRepository';
 import { getTrackPath } from '../../services/memberPaths';
 import type { UseCaseContext } from '../../usecases/UseCaseContext';
 import { AppText, Column } from '../ui';
-import { CoverageThumbnail } from './CoverageThumbnail';
+import { TrackThumbnail } from './TrackThumbnail';
 
-async function readDraftCoverage(
+async function readTrackPoints(
   { adapters: { fileStorage }, memberId }: UseCaseContext,
-  { prefill, track }: RecordDraft,
+  { track }: RecordDraft,
 ) {
   const path = track && getTrackPath(memberId, track.id);
-  // The file is deleted 30 days after its upload, and a draft can be older.
-  if (!path || !(await fileStorage.getByteLength(path))) {
-    return null;
-  }
-  return computeCoverage({
-    ...decodeTrack(await fileStorage.readFile(path)),
-    boundary: prefill.subject.fieldBoundary,
-    swathWidthFt: track.swathWidthFt,
-  });
+  // There is no file for another device's track, or 30 days after the upload.
+  return path && (await fileStorage.getByteLength(path))
+    ? decodeTrack(await fileStorage.readFile(path)).points
+    : [];
 }
 
 export function DraftTrackThumbnail({ draft }: { draft: RecordDraft }) {
-  const coverage = useLocalQuery({
-    queryKey: ['draftCoverage', draft.id],
+  const points = useLocalQuery({
+    queryKey: ['draftTrackPoints', draft.id],
     topics: [],
-    read: services => readDraftCoverage(services, draft),
+    read: services => readTrackPoints(services, draft),
   }).data;
   return (
     <Column gap="xs" align="center">
-      <CoverageThumbnail
+      <TrackThumbnail
         boundary={draft.prefill.subject.fieldBoundary}
-        coverage={coverage}
+        points={points}
+        swathWidthFt={draft.track?.swathWidthFt ?? null}
       />
-      {coverage?.coveredAcres ? (
+      {draft.estimatedAcres ? (
         <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
-          ≈ {formatNumber(coverage.coveredAcres)} ac, est.
+          ≈ {formatNumber(draft.estimatedAcres)} ac, est.
         </AppText>
       ) : null}
     </Column>

@@ -1,3 +1,4 @@
+import { expandBounds } from '@swathline/domain';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { Recording } from '../../services/recording/Recording';
 import {
@@ -7,6 +8,9 @@ import {
   MapView,
 } from '../map';
 import { RecordingNotices } from './RecordingNotices';
+
+/** Keeps the start of each turn, and the hazards at the field's edge, in view. */
+const FIELD_MARGINS_M = { aerial: 120, ground: 20 };
 
 export function RecordingMap({ recording }: { recording: Recording }) {
   const { coverage } = recording;
@@ -24,7 +28,10 @@ export function RecordingMap({ recording }: { recording: Recording }) {
     const fields = [{ id: fieldId, boundary: prefill.subject.fieldBoundary }];
     return {
       boundaryFeatures: buildBoundaryFeatures(fields),
-      fitBounds: computeFitBounds(fields),
+      fitBounds: expandBounds(
+        computeFitBounds(fields),
+        FIELD_MARGINS_M[prefill.subject.method],
+      ),
       operationLayer: { hiddenIds: [fieldId] },
       header: <RecordingNotices recording={recording} />,
     };

@@ -1,5 +1,5 @@
 import { APP_LINK_PREFIX, RefusalError } from '@swathline/domain';
-import { noop } from 'es-toolkit';
+import { attempt, noop } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import {
@@ -174,8 +174,11 @@ export class TrackRecorder implements MemberService {
     }
     const { startAt } = recording.draft.track;
     const nowMs = core.adapters.clock.getTimeMs();
+    // A geometry error must not prevent the close.
+    const [, snapshot] = attempt(recording.coverage.getSnapshot);
     const draft = await commitClosedTrack(core, recording.draft, {
       endAt: startAt + getElapsedMs(startAt, recording.store.getState(), nowMs),
+      estimatedAcres: snapshot?.coveredAcres,
       isMistake,
     });
     recording.coverage.cancelReplay();

@@ -13,6 +13,11 @@ import type { CommitInput } from '../../sync/commitMutation';
 import type { MemberCore } from '../createMemberCore';
 import { getTrackPath } from '../memberPaths';
 
+interface TrackOutcome extends Pick<TrackedDraft, 'estimatedAcres'> {
+  endAt: number;
+  isMistake: boolean;
+}
+
 /** Carries every property, so it applies even where the row is missing, as after a member's removal. */
 export function createTrackUpsert(
   { jobId, fieldId, track: { id, ...track } }: TrackedDraft,
@@ -40,7 +45,7 @@ export function commitOpenTrack(
 export async function commitClosedTrack(
   { adapters, database, commitMutation, memberId }: MemberCore,
   openDraft: TrackedDraft,
-  { endAt, isMistake }: { endAt: number; isMistake: boolean },
+  { endAt, estimatedAcres, isMistake }: TrackOutcome,
 ): Promise<TrackedDraft> {
   const trackId = openDraft.track.id;
   const points = await listTrackPoints(database, trackId);
@@ -52,6 +57,7 @@ export async function commitClosedTrack(
       // Saving another record of the field changes the stored pre-fill.
       ...((await findDraft(transaction, RECORD_DRAFT, openDraft.id)) ??
         openDraft),
+      estimatedAcres,
       track: { ...openDraft.track, endAt, pointCount: points.length },
     };
     await commitMutation(
