@@ -52,20 +52,28 @@ export function createFileStorage(
   // An OPFS File becomes unreadable once its path is written or removed, so the bytes are copied.
   const readBlob = async (path: string) => new Blob([await readFile(path)]);
 
+  // OPFS refuses to remove a file that is being written, whereas a phone allows it.
+  const runWithPathLock = (path: string, work: () => Promise<unknown>) =>
+    navigator.locks.request(resolvePath(path), work);
+
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     if (blob.size > getFreeByteCount()) {
       throw new Error(`ENOSPC: no space left on device, write ${path}`);
     }
-    const handle = await getFileHandle(path, { create: true });
-    const stream = await handle.createWritable();
-    await stream.write(blob);
-    await stream.close();
+    await runWithPathLock(path, async () => {
+      const handle = await getFileHandle(path, { create: true });
+      const stream = await handle.createWritable();
+      await stream.write(blob);
+      await stream.close();
+    });
   }
 
   async function removePath(path: string): Promise<void> {
-    await ignoreNotFound(
-      locateEntry(path).then(({ directory, name }) =>
-        directory.removeEntry(name, { recursive: true }),
+    await runWithPathLock(path, () =>
+      ignoreNotFound(
+        locateEntry(path).then(({ directory, name }) =>
+          directory.removeEntry(name, { recursive: true }),
+        ),
       ),
     );
     const removedPrefix = `${resolvePath(path)}/`;
