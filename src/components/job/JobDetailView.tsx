@@ -1,8 +1,13 @@
-import { isStopFlown, type JobDetails } from '@swathline/domain';
+import {
+  getCurrentStop,
+  isStopFlown,
+  type JobDetails,
+} from '@swathline/domain';
 import { compact, sortBy } from 'es-toolkit';
 import { Briefing } from '../briefing/Briefing';
 import { CockpitShareButton } from '../cockpit/CockpitShareButton';
 import { JobActionsButton } from '../dispatch/JobActionsButton';
+import { HandOffButton } from '../handoff/HandOffButton';
 import { AppText, JobStatusPill, Screen, SectionCard } from '../ui';
 import { JobChangeNotices } from './JobChangeNotices';
 import { JobDispatchButtons } from './JobDispatchButtons';
@@ -33,6 +38,7 @@ interface JobDetailViewProps {
 export function JobDetailView({ details, onDeleted }: JobDetailViewProps) {
   const { job, title, stops } = details;
   const hasStops = stops.length > 0;
+  const destinations = compact([getCurrentStop(details)?.field]);
   const briefingStops = sortBy(stops, [stop => Number(isStopFlown(stop))]);
   return (
     <Screen
@@ -47,6 +53,7 @@ export function JobDetailView({ details, onDeleted }: JobDetailViewProps) {
       footer={
         <>
           <WorkStatusButton job={job} />
+          <HandOffButton isInFooter stops={destinations} />
           <JobDispatchButtons details={details} />
           <PrimaryWorkButton details={details} />
         </>
@@ -70,6 +77,7 @@ export function JobDetailView({ details, onDeleted }: JobDetailViewProps) {
       {hasStops && <JobFieldsSection details={details} />}
       {hasStops && <JobMap details={details} />}
       <JobInfoSection details={details} />
+      <HandOffButton shouldAsk stops={destinations} />
       <CockpitShareButton jobs={[details]} />
     </Screen>
   );

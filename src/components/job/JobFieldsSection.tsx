@@ -5,6 +5,7 @@ import {
   formatTime,
   getRoleVocabulary,
   getStopAction,
+  isJobWorkedBy,
   type ApplicationRecord,
   type FieldState,
   type JobDetails,
@@ -42,6 +43,10 @@ interface StopProps {
 }
 
 export function JobFieldsSection({ details }: { details: JobDetails }) {
+  const navigation = useAppNavigation();
+  const { job } = details;
+  const isOnRoute =
+    isJobWorkedBy(job, useCurrentMember()) && job.status !== 'cancelled';
   const { visibleItems, showMoreButton } = useShowMore(
     details.stops,
     INITIAL_STOP_COUNT,
@@ -53,6 +58,18 @@ export function JobFieldsSection({ details }: { details: JobDetails }) {
         <StopRow key={stop.field.id} details={details} stop={stop} />
       ))}
       {showMoreButton}
+      {isOnRoute && (
+        <SectionRow
+          label="Show on the map"
+          labelColor="primary"
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Map',
+              params: { jobId: job.id },
+            })
+          }
+        />
+      )}
     </SectionCard>
   );
 }
@@ -124,6 +141,7 @@ function StopButtons({ details: { job, stops }, stop }: StopProps) {
       label={label}
       accessibilityLabel={`${label}: ${stop.field.name}`}
       onPress={() => openStopScreen(screen, stop)}
+      style={styles.button}
     />
   );
   return (
@@ -145,5 +163,6 @@ function StopButtons({ details: { job, stops }, stop }: StopProps) {
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   buttons: { paddingTop: SPACING.xs, paddingBottom: SPACING.gap },
 });

@@ -14,7 +14,7 @@ import {
 import { memo } from 'react';
 import { useCurrentMember } from '../../context/SessionContext';
 import { JobCard } from '../job/JobCard';
-import { IconLabel } from '../ui';
+import { AppText, IconLabel } from '../ui';
 
 interface TodayJobCardProps {
   details: JobDetails;
@@ -56,12 +56,9 @@ export const TodayJobCard = memo(function TodayJobCardContent({
       meta={
         <>
           {isJobOpen(job) && isJobUnseenBy(job, member.id) && (
-            <IconLabel
-              icon="circle-medium"
-              color="primary"
-              variant="captionStrong"
-              label={job.seenNoticeVersion === 0 ? 'New' : 'Updated'}
-            />
+            <AppText color="primary" variant="captionStrong">
+              {job.seenNoticeVersion === 0 ? 'New' : 'Updated'}
+            </AppText>
           )}
           {ownPoint && destination && (
             <IconLabel

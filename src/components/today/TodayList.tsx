@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CockpitShareButton } from '../cockpit/CockpitShareButton';
 import { JobChangeNotices } from '../job/JobChangeNotices';
 import { OfflineReadiness } from '../offlineMaps/OfflineReadiness';
+import { PositionSharingSwitch } from '../positions/PositionSharingSwitch';
 import { RecordsToFinish } from '../recordForm/RecordsToFinish';
 import { AppText, Button, CardList, DaySwitcher } from '../ui';
 import { DayStats } from './DayStats';
@@ -70,6 +71,7 @@ function ListHeader({ rows }: Pick<TodayListProps, 'rows'>) {
       {isDriver && hasRows && (
         <NextLoadsCard date={date} jobs={rows.map(row => row.details)} />
       )}
+      {isDriver && <PositionSharingSwitch />}
       {hasRows && <OfflineReadiness />}
       {hasRows && dayRows.length === 0 && (
         <AppText color="muted" align="center">

@@ -14,6 +14,7 @@ export function useJobSelection(jobs: readonly JobDetails[]) {
   const isTablet = useIsTablet();
   const { run: markSeen } = useUseCase(markJobSeen);
   const [openedJobId, setOpenedJobId] = useState<string>();
+  const [suggestedJobId, setSuggestedJobId] = useState<string>();
 
   const openJob = useCallback(
     (job: Job) => {
@@ -27,10 +28,18 @@ export function useJobSelection(jobs: readonly JobDetails[]) {
     [isTablet, markSeen, navigation],
   );
 
-  const selectedJob =
-    jobs.find(({ job }) => job.id === openedJobId) ??
+  // The suggestion is kept until it is completed, so a pause or a cancellation does not swap the pane.
+  const suggestedJob =
+    jobs.find(
+      ({ job }) => job.id === suggestedJobId && job.status !== 'completed',
+    ) ??
     jobs.find(({ job }) => job.status === 'started') ??
-    jobs.find(({ job }) => isJobOpen(job)) ??
-    jobs[0];
+    jobs.find(({ job }) => isJobOpen(job));
+  if (suggestedJob?.job.id !== suggestedJobId) {
+    setSuggestedJobId(suggestedJob?.job.id);
+  }
+
+  const selectedJob =
+    jobs.find(({ job }) => job.id === openedJobId) ?? suggestedJob ?? jobs[0];
   return { selectedJob: isTablet ? selectedJob : undefined, openJob };
 }
