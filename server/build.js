@@ -20,7 +20,10 @@ const externalPackages = [
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
   absWorkingDir: serverDirectory,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    importProcess: 'src/importers/importProcess.ts',
+  },
   outdir: outputDirectory,
   bundle: true,
   external: externalPackages,

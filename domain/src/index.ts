@@ -3,6 +3,7 @@ export * from './cockpit';
 export * from './format';
 export * from './geometry';
 export * from './handoff';
+export * from './imports';
 export * from './jobs';
 export * from './loads';
 export * from './model';

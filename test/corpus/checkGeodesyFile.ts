@@ -5,9 +5,9 @@ import {
   lonLatSchema,
   polygonSchema,
 } from '@swathline/domain';
-import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import { assertWithin } from './assertWithin';
 import type { CorpusCheck } from './types';
 
 const vectorsSchema = z.object({
@@ -28,18 +28,6 @@ const vectorsSchema = z.object({
     }),
   ),
 });
-
-function assertWithin(
-  name: string,
-  actual: number,
-  expected: number,
-  tolerance: number,
-): void {
-  assert.ok(
-    Math.abs(actual - expected) <= tolerance,
-    `${name}: expected ${expected} ± ${tolerance}, received ${actual}`,
-  );
-}
 
 export const checkGeodesyFile: CorpusCheck = async ({ path }) => {
   const vectors = vectorsSchema.parse(JSON.parse(await readFile(path, 'utf8')));

@@ -1,14 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
+import { checkBoundaryFile } from './checkBoundaryFile';
 import { checkGeodesyFile } from './checkGeodesyFile';
+import { checkLogFile } from './checkLogFile';
+import { checkObstacleFile } from './checkObstacleFile';
 import { checkTileFile } from './checkTileFile';
 import type { CorpusCheck } from './types';
 
 /** Keyed by the corpus subdirectory that holds files of that kind. */
 const CHECKS_BY_KIND: Record<string, CorpusCheck> = {
+  boundaries: checkBoundaryFile,
   geodesy: checkGeodesyFile,
+  obstacles: checkObstacleFile,
   tiles: checkTileFile,
+  tracks: checkLogFile,
 };
 
 /** Holds its own reference values, so the manifest does not list it. */

@@ -1,6 +1,11 @@
+import {
+  fieldImportPreviewSchema,
+  syncResponseSchema,
+} from '@swathline/domain';
 import { mapValues } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { createApp } from '../../server/src/http/createApp';
+import { buildBoundary, TEST_CENTER } from '../builders';
 import { generatePassword } from '../support/startTestServer';
 import type { ApiClient, ApiResponse } from './support/ApiClient';
 import { connectSocket } from './support/connectSocket';
@@ -14,6 +19,7 @@ import {
 } from './support/items';
 import {
   buildExpectedOutcomes,
+  DISPATCHERS,
   MEMBERS,
   startAccessFixture,
   type MemberName,
@@ -45,6 +51,24 @@ await pilot.api.push(
 );
 await pilot.api.uploadTrack(track.entityId, buildTrackFile());
 await pilot.api.uploadPhoto(photo.entityId, jpeg);
+const uploadLog = (api: ApiClient) =>
+  api.uploadFile(
+    `/records/${record.entityId}/as-applied`,
+    `lon,lat\n${TEST_CENTER}`,
+    'log.csv',
+  );
+const uploadBoundary = (api: ApiClient) =>
+  api.uploadFile(
+    '/field-imports',
+    JSON.stringify(buildBoundary()),
+    'field.geojson',
+  );
+const { rows: importedRows } = syncResponseSchema.parse(
+  (await uploadLog(pilot.api)).json,
+);
+const preview = fieldImportPreviewSchema.parse(
+  (await uploadBoundary(clients.dispatcher)).json,
+);
 
 /** One row per route. The pilot owns `record`, `track` and `photo`, and is the only member who shares a position. */
 const ROUTE_RULES: Record<string, RouteRule> = {
@@ -107,6 +131,23 @@ const ROUTE_RULES: Record<string, RouteRule> = {
     permitted: ['pilot'],
     send: api => api.uploadTrack(track.entityId, buildTrackFile()),
     otherOperation: 'entity_missing',
+  },
+  'GET /tracks/:id/original': {
+    permitted: MEMBERS,
+    send: api => api.get(`/tracks/${importedRows.track?.[0]?.id}/original`),
+    otherOperation: 'not_found',
+  },
+  'POST /records/:id/as-applied': {
+    permitted: ['pilot', ...DISPATCHERS],
+    send: uploadLog,
+    otherOperation: 'entity_missing',
+  },
+  'POST /field-imports': { permitted: DISPATCHERS, send: uploadBoundary },
+  'POST /field-imports/:id/confirm': {
+    permitted: DISPATCHERS,
+    send: api =>
+      api.post(`/field-imports/${preview.id}/confirm`, { fields: [] }),
+    otherOperation: 'not_found',
   },
   'GET /photos/:id': {
     permitted: MEMBERS,

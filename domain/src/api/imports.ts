@@ -38,7 +38,7 @@ export type ImportUploadParameters = z.infer<
 const fieldCandidateSchema = fieldSchema
   .pick({ boundary: true, acres: true, centroid: true })
   .extend({
-    /** 1-based index of the source feature; the parts of a multi-part feature share it. */
+    /** 1-based index of the source feature in its layer; the parts of a multi-part feature share it. */
     featureNumber: counterSchema,
     /** One value for each entry of `columns`. */
     values: z.array(z.string()),

@@ -9,7 +9,7 @@ export * from './formatCoordinates';
 export * from './geodesic';
 export * from './isDownwindOfField';
 export * from './parseCoordinates';
-export type { PlanarPoint } from './planar';
+export { computeSignedArea, isPointInRing, type PlanarPoint } from './planar';
 export * from './polygonInterior';
 export * from './simplify';
 export * from './units';

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { Command, CommanderError } from 'commander';
 import { parseDatabaseConfig, type Environment } from '../config';
 import {
@@ -14,7 +15,7 @@ import type { CliDependencies } from './types';
 export async function runCli(
   commandArguments: string[],
   environment: Environment,
-  output: Omit<CliDependencies, 'getContext'>,
+  output: Pick<CliDependencies, 'printLine' | 'printError'>,
 ): Promise<number> {
   let context: ServiceContext | undefined;
   async function getContext(): Promise<ServiceContext> {
@@ -25,15 +26,21 @@ export async function runCli(
     return context;
   }
 
+  // npm runs scripts in the package root, and passes the original working directory as INIT_CWD.
+  const resolvePath = (path: string) =>
+    resolve(environment.INIT_CWD ?? '', path);
+
   const program = new Command('npm run admin --')
-    .description('Manage the operations and members of a Swathline server.')
+    .description(
+      'Manage the operations, members and imports of a Swathline server.',
+    )
     .exitOverride()
     .configureOutput({
       writeOut: text => output.printLine(text.trimEnd()),
       writeErr: text => output.printError(text.trimEnd()),
     });
   for (const defineCommand of COMMAND_DEFINITIONS) {
-    defineCommand(program, { ...output, getContext });
+    defineCommand(program, { ...output, getContext, resolvePath });
   }
 
   try {

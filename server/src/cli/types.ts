@@ -4,6 +4,8 @@ import type { ServiceContext } from '../context';
 export interface CliDependencies {
   /** Reads DATABASE_URL and connects on the first call, so a command that never calls it needs no database. */
   getContext(): Promise<ServiceContext>;
+  /** Resolves a file argument against the directory in which the command was typed. */
+  resolvePath(path: string): string;
   /** Writes one line to stdout. */
   printLine(text: string): void;
   /** Writes one line to stderr. */

@@ -37,6 +37,19 @@ export interface Tables {
     document: ApplicationRecord;
   };
   track_files: { operation_id: string; track_id: string; content: Uint8Array };
+  /** Imported as-applied logs, as uploaded. */
+  track_originals: Tables['track_files'];
+  /** At most one row. With `obstacle_entries`, the FAA obstacle file that all operations share. */
+  obstacle_catalog: { file_date: string };
+  obstacle_entries: {
+    obstacle_no: string;
+    type: string;
+    lon: number;
+    lat: number;
+    height_agl_ft: number;
+    height_amsl_ft: number | null;
+    lighting: string;
+  };
   accounts: {
     member_id: string;
     operation_id: string;

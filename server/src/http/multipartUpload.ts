@@ -29,6 +29,7 @@ export async function readMultipartUpload<Parameters, Result>(
   consume: (
     parameters: Parameters,
     content: AsyncIterable<Buffer>,
+    fileName: string,
   ) => Promise<Result>,
 ): Promise<Result> {
   try {
@@ -41,7 +42,11 @@ export async function readMultipartUpload<Parameters, Result>(
     if (!part || !parameters.success) {
       throw new RefusalError('invalid_request');
     }
-    return await consume(parameters.data, readFileChunks(part.file));
+    return await consume(
+      parameters.data,
+      readFileChunks(part.file),
+      part.filename ?? '',
+    );
   } finally {
     // Discards the unread remainder; a client that is still sending would otherwise never read the response.
     request.raw.unpipe().resume();

@@ -58,6 +58,27 @@ const SCHEMA = sql`
     primary key (operation_id, track_id)
   );
 
+  create table track_originals (
+    operation_id uuid not null,
+    track_id uuid not null,
+    content bytea not null,
+    primary key (operation_id, track_id),
+    foreign key (operation_id, track_id) references track_files
+  );
+
+  create table obstacle_catalog (file_date text primary key);
+
+  create table obstacle_entries (
+    obstacle_no text not null,
+    type text not null,
+    lon double precision not null,
+    lat double precision not null,
+    height_agl_ft double precision not null,
+    height_amsl_ft double precision,
+    lighting text not null
+  );
+  create index obstacle_entries_by_position on obstacle_entries (lat, lon);
+
   create table accounts (
     member_id uuid primary key,
     operation_id uuid not null references operations,

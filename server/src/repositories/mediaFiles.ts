@@ -17,6 +17,18 @@ export function getPhotoPath(
   return join(mediaDirectory, 'photos', operationId, photoId);
 }
 
+/** A boundary file between its preview and its confirmation. `deleteStaleTemporaryFiles` removes it. */
+export function getFieldImportPath(
+  mediaDirectory: string,
+  operationId: string,
+  importId: string,
+): string {
+  return join(
+    getTemporaryDirectory(mediaDirectory),
+    `${operationId}.${importId}`,
+  );
+}
+
 export async function prepareMediaDirectory(
   mediaDirectory: string,
 ): Promise<void> {
@@ -77,7 +89,7 @@ export function readMediaFile(path: string): Promise<Buffer | undefined> {
   return fs.readFile(path).catch(ignoreMissingFile);
 }
 
-/** Deletes the uploads that a crashed instance left incomplete. */
+/** Deletes expired import previews, and the uploads that a crashed instance left incomplete. */
 export async function deleteStaleTemporaryFiles(
   mediaDirectory: string,
 ): Promise<void> {

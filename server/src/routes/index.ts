@@ -1,5 +1,6 @@
 import { authRoutes } from './auth';
 import { authLinkPageRoutes } from './authLinkPages';
+import { importRoutes } from './imports';
 import { photoRoutes } from './photos';
 import { positionRoutes } from './positions';
 import { recordRoutes } from './records';
@@ -12,6 +13,7 @@ import type { RoutePlugin } from './types';
 export const ROUTE_PLUGINS: readonly RoutePlugin[] = [
   authRoutes,
   authLinkPageRoutes,
+  importRoutes,
   photoRoutes,
   positionRoutes,
   recordRoutes,

@@ -3,6 +3,7 @@ import { incrementPermissionVersion } from '../repositories/accounts';
 import type { BufferedEntityStore } from '../repositories/BufferedEntityStore';
 import { deletePosition } from '../repositories/positions';
 import { insertRecordRevisions } from '../repositories/recordRevisions';
+import { addObstaclesNearChangedFields } from './nearbyObstacles';
 
 type WriteHook = (store: BufferedEntityStore) => Promise<void>;
 
@@ -41,6 +42,7 @@ async function expireCursorsOnPermissionChange(store: BufferedEntityStore) {
 
 /** Run in order at the end of every write transaction, before its rows are flushed. A hook may write rows. */
 export const WRITE_HOOKS: readonly WriteHook[] = [
+  addObstaclesNearChangedFields,
   archiveRecordRevisions,
   deleteUnsharedPositions,
   expireCursorsOnPermissionChange,

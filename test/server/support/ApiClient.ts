@@ -118,12 +118,21 @@ export class ApiClient {
     content: Uint8Array,
     overrides: Record<string, string> = {},
   ): Promise<ApiResponse> {
-    const body = new FormData();
     const textParts = { id, ...describeContent(content), ...overrides };
+    return this.uploadFile('/photos', content, 'photo.jpg', textParts);
+  }
+
+  uploadFile(
+    path: string,
+    content: Uint8Array | string,
+    fileName: string,
+    textParts: Record<string, string> = {},
+  ): Promise<ApiResponse> {
+    const body = new FormData();
     for (const [name, value] of Object.entries(textParts)) {
       body.append(name, value);
     }
-    body.append('file', new Blob([new Uint8Array(content)]), 'photo.jpg');
-    return this.request('POST', '/photos', { body });
+    body.append('file', new Blob([Buffer.from(content)]), fileName);
+    return this.request('POST', path, { body });
   }
 }

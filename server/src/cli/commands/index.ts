@@ -1,5 +1,8 @@
 import type { CommandDefinition } from '../types';
 import { defineCreateOperation } from './createOperation';
+import { defineImportFields } from './importFields';
+import { defineImportObstacles } from './importObstacles';
+import { defineImportTrack } from './importTrack';
 import { defineInviteMember } from './inviteMember';
 import { defineListMembers } from './listMembers';
 import { defineListOperations } from './listOperations';
@@ -18,4 +21,7 @@ export const COMMAND_DEFINITIONS: readonly CommandDefinition[] = [
   defineSetRole,
   defineRemoveMember,
   defineRevokeSessions,
+  defineImportFields,
+  defineImportTrack,
+  defineImportObstacles,
 ];

@@ -1,0 +1,2 @@
+export * from './importColumns';
+export * from './nameImportedFields';

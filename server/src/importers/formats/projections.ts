@@ -1,0 +1,74 @@
+import { isValidLonLat } from '@swathline/domain';
+import proj4 from 'proj4';
+import epsgDefinitions from 'proj4js-definitions';
+import { createImportRefusal } from '../createImportRefusal';
+import {
+  flattenGeometry,
+  listPositions,
+  toLonLat,
+  type LayerFeature,
+} from './layer';
+
+/** EPSG:1173, the mean shift for the contiguous US (10 m). proj4 ships no NAD27 grid. */
+const NAD27_SHIFT_M = '-8,160,176';
+
+const createProjectionRefusal = (name: string) =>
+  createImportRefusal(
+    `The projection in ${name} is not supported. Export the file in WGS84 latitude and longitude.`,
+  );
+
+function listFeaturePositions(features: LayerFeature[]) {
+  return features.flatMap(({ geometry }) =>
+    flattenGeometry(geometry).flatMap(listPositions),
+  );
+}
+
+function addNad27Shift(definition: string): string {
+  return definition
+    .replace('+datum=NAD27', `+ellps=clrk66 +towgs84=${NAD27_SHIFT_M}`)
+    .replace(
+      /DATUM\["\w*North_American\w*1927",(SPHEROID\[[^[\]]*(?:\[[^\]]*\])?\])/i,
+      `DATUM["Shifted",$1,TOWGS84[${NAD27_SHIFT_M}]`,
+    );
+}
+
+/** Accepts "EPSG:25833" and its URN and URL forms. Returns null for WGS84 degrees. */
+export function findCrsDefinition(crsName: string): string | null {
+  if (/(CRS:?8[34]|\D4326|\D4979|WGS ?84)$/i.test(crsName)) {
+    return null;
+  }
+  const code = `EPSG:${crsName.match(/\d+$/)?.[0]}`;
+  const definition = epsgDefinitions.find(([name]) => name === code)?.[1];
+  if (!definition && !proj4.defs(code)) {
+    throw createProjectionRefusal(`this file (${crsName.slice(0, 60)})`);
+  }
+  return definition ?? code;
+}
+
+/** Converts `features` to WGS84 in place. `definition` is WKT or a PROJ string, read from `sourceName`. */
+export function reprojectFeatures(
+  features: LayerFeature[],
+  definition: string,
+  sourceName: string,
+): void {
+  const positions = listFeaturePositions(features).filter(position =>
+    toLonLat(position).every(Number.isFinite),
+  );
+  try {
+    const converter = proj4(addNad27Shift(definition), 'WGS84');
+    for (const position of positions) {
+      [position[0], position[1]] = converter.forward(toLonLat(position));
+    }
+  } catch {
+    throw createProjectionRefusal(sourceName);
+  }
+}
+
+/** True when most positions are out of range for degrees; a few are defects of single features. */
+export function hasProjectedCoordinates(features: LayerFeature[]): boolean {
+  const positions = listFeaturePositions(features);
+  const validCount = positions.filter(position =>
+    isValidLonLat(toLonLat(position)),
+  ).length;
+  return validCount < positions.length / 2;
+}

@@ -1,0 +1,73 @@
+import type { Geometry } from 'geojson';
+import { z } from 'zod';
+import { createImportRefusal, parseOrRefuse } from '../createImportRefusal';
+import type { LayerFeature } from './layer';
+import {
+  findCrsDefinition,
+  hasProjectedCoordinates,
+  reprojectFeatures,
+} from './projections';
+
+// Coordinates are checked per feature later, so that one defect skips one feature.
+const geometrySchema = z.custom<Geometry>(value =>
+  /^((Multi)?(Point|LineString|Polygon)|GeometryCollection)$/.test(
+    Object(value).type,
+  ),
+);
+const featureSchema = z.union([
+  geometrySchema.transform(geometry => ({ geometry, properties: {} })),
+  z.object({
+    type: z.literal('Feature'),
+    geometry: geometrySchema.nullable().catch(null),
+    properties: z.record(z.string(), z.unknown()).catch({}),
+  }),
+]);
+const featureListSchema = z.array(
+  featureSchema.catch({ geometry: null, properties: {}, type: 'Feature' }),
+);
+const documentSchema = z.union([
+  z
+    .object({
+      type: z.literal('FeatureCollection'),
+      features: featureListSchema,
+    })
+    .transform(({ features }) => features),
+  featureSchema.transform(feature => [feature]),
+  z.array(featureSchema),
+]);
+
+/** The `crs` member of the 2008 GeoJSON specification. */
+const legacyCrsSchema = z
+  .object({
+    crs: z.object({
+      properties: z.union([
+        z.object({ name: z.string() }).transform(({ name }) => name.trim()),
+        z
+          .object({ code: z.coerce.number() })
+          .transform(({ code }) => `EPSG:${code}`),
+      ]),
+    }),
+  })
+  .transform(({ crs }) => crs.properties);
+
+/** Returns null for JSON that is not GeoJSON. */
+export function readGeoJson(content: Buffer): LayerFeature[] | null {
+  return parseOrRefuse('This GeoJSON file', () => {
+    const document: unknown = JSON.parse(new TextDecoder().decode(content));
+    const features = documentSchema.safeParse(document).data;
+    if (!features) {
+      return null;
+    }
+    const crsName = legacyCrsSchema.safeParse(document).data;
+    const definition = crsName && findCrsDefinition(crsName);
+    if (definition) {
+      reprojectFeatures(features, definition, 'this file');
+    }
+    if (hasProjectedCoordinates(features)) {
+      throw createImportRefusal(
+        'The coordinates in this file are projected, or have the latitude first. Export it in WGS84 longitude and latitude.',
+      );
+    }
+    return features;
+  });
+}
