@@ -10,6 +10,8 @@ import { FieldEditorScreen } from '../screens/fields/FieldEditorScreen';
 import { FieldsScreen } from '../screens/fields/FieldsScreen';
 import { JobDetailScreen } from '../screens/job/JobDetailScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { DayTotalsScreen } from '../screens/loads/DayTotalsScreen';
+import { MixAndLoadsScreen } from '../screens/loads/MixAndLoadsScreen';
 import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEditorScreen';
 import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
 import { RecordFormScreen } from '../screens/recording/RecordFormScreen';
@@ -36,11 +38,13 @@ export const TAB_SCREENS: {
 export const STACK_SCREENS: {
   [Name in keyof MemberStackParams]?: ComponentType<MemberScreenProps<Name>>;
 } = {
+  DayTotals: DayTotalsScreen,
   DeviceStatus: DeviceStatusScreen,
   FieldDetail: FieldDetailScreen,
   FieldEditor: FieldEditorScreen,
   JobDetail: JobDetailScreen,
   JobEditor: JobEditorScreen,
+  MixAndLoads: MixAndLoadsScreen,
   OfflineAreaEditor: OfflineAreaEditorScreen,
   OfflineAreas: OfflineAreasScreen,
   ProductEditor: ProductEditorScreen,

@@ -21,6 +21,8 @@ import type { FieldEditor } from './useFieldEditor';
 /** Above this count, the map shows a sample of the corners until it is zoomed in. */
 const DENSE_CORNER_COUNT = 80;
 
+const MOVE_HINT = 'To move it, tap the right spot, or hold and drag.';
+
 interface EditorStatus {
   title?: string;
   hint: string;
@@ -36,11 +38,11 @@ export function formatHazardTitle({ type, heightFt }: HazardEdit): string {
 }
 
 function describeSelectedCorner(
-  { editOutline }: FieldEditor,
+  { editOutline, selectCorner }: FieldEditor,
   corner: CornerIndex,
 ): EditorStatus {
   return {
-    hint: 'Hold and drag to move it.',
+    hint: MOVE_HINT,
     actions: compact([
       {
         label: 'Delete corner',
@@ -53,6 +55,7 @@ function describeSelectedCorner(
         onPress: () =>
           editOutline(outline => deleteCutout(outline, corner.ringIndex)),
       },
+      { label: 'Done', onPress: () => selectCorner() },
     ]),
   };
 }
@@ -63,7 +66,7 @@ function describeCornersTool({ outline }: FieldEditor): EditorStatus {
   }
   return outline.rings.some(ring => ring.length > DENSE_CORNER_COUNT)
     ? { hint: 'Zoom in to reach every corner. Hold and drag to move one.' }
-    : { hint: 'Hold and drag a corner, or tap it to delete.' };
+    : { hint: 'Hold and drag a corner, or tap it to move or delete.' };
 }
 
 function describePivotTool({
@@ -125,7 +128,7 @@ function describeHazardTool(editor: FieldEditor): EditorStatus {
     hint:
       hazard.type === 'powerline'
         ? 'Tap the map at each pole to draw the line.'
-        : 'Hold and drag to move it.',
+        : MOVE_HINT,
     actions: [
       {
         label: 'Remove',

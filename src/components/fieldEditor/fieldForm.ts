@@ -5,10 +5,11 @@ import {
   type Field,
   type Polygon,
 } from '@swathline/domain';
-import { isEqual, pick, pickBy } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import type { UseFormReturn } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { pickChangedValues } from '../../sync/pickChangedValues';
 import type { FieldEdit, HazardEdit } from '../../usecases/saveField';
 import type { Outline } from './outline';
 
@@ -81,9 +82,9 @@ export function createFieldEdit(
     fieldId: outline.fieldId,
     openedVersion: outline.openedVersion,
     changes: {
-      ...pickBy(
+      ...pickChangedValues(
         { name, customer },
-        (text, key) => !outline.openedVersion || text !== initialValues[key],
+        outline.openedVersion && initialValues,
       ),
       ...(!isEqual(outline.rings, initialValues.outline.rings) && { boundary }),
     },

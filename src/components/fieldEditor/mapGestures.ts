@@ -1,4 +1,5 @@
 import { LIMITS, type LonLat } from '@swathline/domain';
+import { isEqual } from 'es-toolkit';
 import type { MarkerTarget } from '../map';
 import { addPole, createHazardEdit, movePole } from './hazardEdits';
 import {
@@ -30,19 +31,22 @@ function placeHazardPoint(editor: FieldEditor, point: LonLat): void {
   const { hazard, canChange } = editor.selectedHazard;
   const isLineFull =
     hazard.lineGeometry?.coordinates.length === LIMITS.hazardLineVertices;
-  if (canChange && hazard.type === 'powerline' && !isLineFull) {
+  if (!canChange || isLineFull) {
+    editor.selectHazard();
+  } else if (hazard.type === 'powerline') {
     editor.putHazard(addPole(hazard, point));
   } else {
+    editor.putHazard({ ...hazard, point });
     editor.selectHazard();
   }
 }
 
 export function handleMapPress(editor: FieldEditor, point: LonLat): void {
-  const { tool } = editor;
+  const { tool, selectedCorner } = editor;
   if (tool === 'hazard') {
     placeHazardPoint(editor, point);
-  } else if (editor.selectedCorner) {
-    editor.selectCorner();
+  } else if (selectedCorner) {
+    editor.editOutline(outline => moveCorner(outline, selectedCorner, point));
   } else if (tool !== 'cutout' || hasOuterRing(editor.outline)) {
     editor.editOutline(outline => OUTLINE_TOOLS[tool](outline, point));
   }
@@ -55,7 +59,9 @@ export function handleMarkerPress(
   point: LonLat,
 ): void {
   if (target.kind === 'corner') {
-    editor.selectCorner(target);
+    editor.selectCorner(
+      isEqual(target, editor.selectedCorner) ? undefined : target,
+    );
   } else if (target.kind === 'midpoint') {
     editor.editOutline(outline => insertCornerAfter(outline, target, point));
   } else if (target.kind === 'hazard' && editor.tool === 'hazard') {

@@ -2,14 +2,15 @@ import { formatCount, type Field } from '@swathline/domain';
 import { useUseCase } from '../../hooks/useUseCase';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { findOpenJobsOfField } from '../../repositories/fieldRepository';
-import { setFieldDeleted } from '../../usecases/setFieldDeleted';
+import { deleteField } from '../../usecases/deleteField';
+import { restoreRows } from '../../usecases/restoreRows';
 import { Button, useConfirm, useToast } from '../ui';
 
 export function DeleteFieldButton({ field }: { field: Field }) {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const restoration = useUseCase(setFieldDeleted);
+  const restoration = useUseCase(restoreRows);
   const deletion = useUseCase(async services => {
     const openJobs = await findOpenJobsOfField(services.database, field.id);
     if (openJobs.length > 0) {
@@ -21,12 +22,12 @@ export function DeleteFieldButton({ field }: { field: Field }) {
       });
       return;
     }
-    await setFieldDeleted(services, field.id, true);
+    await deleteField(services, field.id);
     navigation.goBack();
     showToast({
       message: `${field.name} was deleted. Its hazards and records stay.`,
       actionLabel: 'Undo',
-      onAction: () => void restoration.run(field.id, false),
+      onAction: () => void restoration.run('field', [field.id]),
     });
   });
   return (

@@ -23,7 +23,7 @@ import {
   useAppNavigation,
   type MemberScreenProps,
 } from '../../navigation/useAppNavigation';
-import { setFieldDeleted } from '../../usecases/setFieldDeleted';
+import { restoreRows } from '../../usecases/restoreRows';
 
 /** Shows the hazards just outside the boundary. */
 const MAP_MARGIN_M = 100;
@@ -42,7 +42,7 @@ export function FieldDetailScreen({ route }: MemberScreenProps<'FieldDetail'>) {
 function FieldDetail({ field }: { field: Field }) {
   const isTablet = useIsTablet();
   const canEdit = isDispatcher(useCurrentMember());
-  const restoration = useUseCase(setFieldDeleted);
+  const restoration = useUseCase(restoreRows);
   const mapProps = useMemo(
     () => ({
       features: [buildBoundaryFeatures([field])],
@@ -68,7 +68,7 @@ function FieldDetail({ field }: { field: Field }) {
               tone="warning"
               message="This field was deleted. Its hazards and records stay."
               actionLabel={canEdit ? 'Restore' : undefined}
-              onAction={() => void restoration.run(field.id, false)}
+              onAction={() => void restoration.run('field', [field.id])}
             />
           )}
           <FieldFacts
