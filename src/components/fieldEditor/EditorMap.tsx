@@ -43,6 +43,13 @@ const TOOL_OPTIONS: SelectOption<EditorTool>[] = [
   { value: 'hazard', label: 'Hazard' },
 ];
 
+const TOOL_HANDLES = {
+  corners: 'all',
+  pivot: 'none',
+  cutout: 'holes',
+  hazard: 'none',
+} as const;
+
 function getBoundsAround(point: LonLat | null | undefined): Bounds | null {
   return point ? expandBounds([...point, ...point], DRAWING_MARGIN_M) : null;
 }
@@ -91,7 +98,7 @@ export function EditorMap({ editor, destination }: EditorMapProps) {
       buildEditorFeatures({
         rings: outline.rings,
         viewport,
-        handles: tool === 'corners' || tool === 'cutout' ? undefined : 'none',
+        handles: TOOL_HANDLES[tool],
         selectedCorner,
         isInvalid: problem !== null,
         errorPoint: problem?.point,
@@ -118,6 +125,7 @@ export function EditorMap({ editor, destination }: EditorMapProps) {
       fitLabel="Show the field"
       initialLayerName="satellite"
       hasLayerToggle={false}
+      isOwnPositionBelowFeatures
       controls={isKeyboardVisible ? 'none' : 'regular'}
       header={
         editor.canEditField &&

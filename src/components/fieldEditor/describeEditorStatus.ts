@@ -6,7 +6,7 @@ import {
 } from '@swathline/domain';
 import { compact } from 'es-toolkit';
 import type { HazardEdit } from '../../usecases/saveField';
-import type { CornerIndex } from '../map';
+import { MAX_UNTHINNED_CORNER_COUNT, type CornerIndex } from '../map';
 import type { ButtonProps } from '../ui';
 import {
   closeRing,
@@ -17,9 +17,6 @@ import {
   togglePivotSector,
 } from './outline';
 import type { FieldEditor } from './useFieldEditor';
-
-/** Above this count, the map shows a sample of the corners until it is zoomed in. */
-const DENSE_CORNER_COUNT = 80;
 
 const MOVE_HINT = 'To move it, tap the right spot, or hold and drag.';
 
@@ -64,7 +61,7 @@ function describeCornersTool({ outline }: FieldEditor): EditorStatus {
   if (!hasOuterRing(outline)) {
     return { hint: 'Tap each corner, in order around the field.' };
   }
-  return outline.rings.some(ring => ring.length > DENSE_CORNER_COUNT)
+  return outline.rings.some(ring => ring.length > MAX_UNTHINNED_CORNER_COUNT)
     ? { hint: 'Zoom in to reach every corner. Hold and drag to move one.' }
     : { hint: 'Hold and drag a corner, or tap it to move or delete.' };
 }

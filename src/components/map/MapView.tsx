@@ -84,8 +84,9 @@ export function MapView({
         <MapCanvas
           features={[
             operation.features,
-            ...props.features,
-            ownPosition.features,
+            ...(props.isOwnPositionBelowFeatures
+              ? [ownPosition.features, ...props.features]
+              : [...props.features, ownPosition.features]),
           ]}
           tileLayer={tiles.tileLayer}
           camera={view.camera}

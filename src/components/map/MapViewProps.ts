@@ -22,6 +22,8 @@ export interface MapViewProps {
   /** Overrides the user's default layer. */
   initialLayerName?: TileLayerName;
   showsOwnPosition?: boolean;
+  /** For an editor, whose handles the own position must not cover. */
+  isOwnPositionBelowFeatures?: boolean;
   startsFollowing?: boolean;
   /** Float over the top and bottom of the map; fitting and following avoid them. */
   header?: ReactNode;

@@ -18,6 +18,9 @@ import {
 } from './mapFeatures';
 
 const MAX_CORNER_HANDLE_COUNT = 80;
+/** A ring with more corners than this leaves out the handles that would overlap. */
+export const MAX_UNTHINNED_CORNER_COUNT = 24;
+const MIN_HANDLE_SPACING_PX = 28;
 const MIN_EDGE_LENGTH_FOR_MIDPOINT_PX = 2 * MARKER_SIZE_PX;
 
 export interface CornerIndex {
@@ -30,7 +33,8 @@ export interface EditorShape {
   rings: readonly LonLat[][];
   /** Limits handles to the corners in view, and midpoints to edges with room for one. */
   viewport: MapViewport | null;
-  handles?: 'none' | 'corners' | 'cornersAndMidpoints';
+  /** The rings that get handles. */
+  handles?: 'none' | 'holes' | 'all';
   selectedCorner?: CornerIndex | null;
   isInvalid?: boolean;
   /** Marked with a red cross. */
@@ -56,15 +60,45 @@ export function createHandleMarker(
   };
 }
 
-function listVisibleCorners({ rings, viewport }: EditorShape): Corner[] {
+function computeDistancePx(start: LonLat, end: LonLat, zoom: number): number {
+  const [startX, startY] = projectToMercator(start);
+  const [endX, endY] = projectToMercator(end);
+  return Math.hypot(endX - startX, endY - startY) * TILE_SIZE_PX * 2 ** zoom;
+}
+
+function listSpacedCorners(
+  ring: LonLat[],
+  ringIndex: number,
+  zoom: number | undefined,
+): Corner[] {
+  const isThinned =
+    zoom !== undefined && ring.length > MAX_UNTHINNED_CORNER_COUNT;
+  const corners: Corner[] = [];
+  ring.forEach((point, pointIndex) => {
+    const previousPoint = corners.at(-1)?.point;
+    if (
+      !isThinned ||
+      !previousPoint ||
+      computeDistancePx(previousPoint, point, zoom) >= MIN_HANDLE_SPACING_PX
+    ) {
+      const nextPoint =
+        ring[pointIndex + 1] ?? (ring.length > 2 ? ring[0]! : null);
+      corners.push({ ringIndex, pointIndex, point, nextPoint });
+    }
+  });
+  return corners;
+}
+
+function listVisibleCorners({
+  rings,
+  viewport,
+  handles,
+}: EditorShape): Corner[] {
   const corners = rings
     .flatMap((ring, ringIndex) =>
-      ring.map((point, pointIndex) => ({
-        ringIndex,
-        pointIndex,
-        point,
-        nextPoint: ring[pointIndex + 1] ?? (ring.length > 2 ? ring[0]! : null),
-      })),
+      handles === 'none' || (handles === 'holes' && ringIndex === 0)
+        ? []
+        : listSpacedCorners(ring, ringIndex, viewport?.zoom),
     )
     .filter(
       ({ point, nextPoint }) =>
@@ -104,11 +138,8 @@ function createMidpointMarkers(corner: Corner, zoom: number): FeatureMarker[] {
   if (!nextPoint) {
     return [];
   }
-  const [startX, startY] = projectToMercator(point);
-  const [endX, endY] = projectToMercator(nextPoint);
-  const lengthPx =
-    Math.hypot(endX - startX, endY - startY) * TILE_SIZE_PX * 2 ** zoom;
-  return lengthPx < MIN_EDGE_LENGTH_FOR_MIDPOINT_PX
+  return computeDistancePx(point, nextPoint, zoom) <
+    MIN_EDGE_LENGTH_FOR_MIDPOINT_PX
     ? []
     : [
         createMarker(
@@ -121,17 +152,11 @@ function createMidpointMarkers(corner: Corner, zoom: number): FeatureMarker[] {
 }
 
 function createEditorMarkers(shape: EditorShape): FeatureMarker[] {
-  const {
-    viewport,
-    handles = 'cornersAndMidpoints',
-    selectedCorner,
-    errorPoint,
-  } = shape;
-  const corners = handles === 'none' ? [] : listVisibleCorners(shape);
-  const markers =
-    viewport && handles === 'cornersAndMidpoints'
-      ? corners.flatMap(corner => createMidpointMarkers(corner, viewport.zoom))
-      : [];
+  const { viewport, selectedCorner, errorPoint } = shape;
+  const corners = listVisibleCorners(shape);
+  const markers = viewport
+    ? corners.flatMap(corner => createMidpointMarkers(corner, viewport.zoom))
+    : [];
   if (errorPoint) {
     markers.push(
       createMarker(
