@@ -110,7 +110,7 @@ function ProductTotals({ jobs }: Pick<DayTotalsViewProps, 'jobs'>) {
         label="Totals"
         options={SCOPE_OPTIONS}
         value={scope}
-        onChange={setScope}
+        onChange={value => setScope(value)}
       />
       <SectionCard title="To put on the truck">
         {products.map(product => (
