@@ -1,13 +1,13 @@
 import { isEqual } from 'es-toolkit';
 import {
   formatAcres,
-  formatAmount,
   formatCount,
   formatDateTime,
   formatNumber,
   formatRate,
 } from '../format';
 import type { ApplicationRecord, ProductTotal, RecordContent } from '../model';
+import { formatProductTotal, formatReiHours } from './formatRecord';
 import { pairByKey } from './pairByKey';
 import { RECORD_TEXT_LABELS } from './recordLabels';
 
@@ -102,8 +102,6 @@ const RECORD_VALUES: DisplayedValue<RecordRevision>[] = [
 
 const formatProductRate = (product: ProductTotal) =>
   formatRate(product.rate, product.rateUnit);
-const formatProductTotal = ({ amount, unit }: ProductTotal) =>
-  amount === null ? 'Unknown amount' : formatAmount(amount, unit);
 
 const PRODUCT_VALUES: DisplayedValue<ProductTotal>[] = [
   ['name', ['name'], product => product.name],
@@ -115,12 +113,7 @@ const PRODUCT_VALUES: DisplayedValue<ProductTotal>[] = [
     ['isRestrictedUse'],
     product => (product.isRestrictedUse ? 'Yes' : 'No'),
   ],
-  [
-    'REI',
-    ['reiHours'],
-    ({ reiHours }) =>
-      reiHours === null ? 'Unknown' : `${formatNumber(reiHours, 2, 0)} h`,
-  ],
+  ['REI', ['reiHours'], formatReiHours],
 ];
 
 function compareValues<Source>(

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { formatAcres, formatCount } from '../format';
 import type { ApplicationRecord, Photo, RecordFlag, Track } from '../model';
 import { sumFractions } from '../quantities';
@@ -43,7 +44,7 @@ export interface RecordReview {
 }
 
 /** Overlap and trim passes add some acres to any field. */
-const ACRE_TOLERANCE_RATIO = 1.1;
+export const ACRE_TOLERANCE_RATIO = 1.1;
 
 const FLAG_TEXTS = {
   jobCancelled: 'The job was canceled before this record arrived.',
@@ -53,9 +54,12 @@ const FLAG_TEXTS = {
   fieldNotOnJob: 'The field was not on the job when this record arrived.',
 };
 
-const getSiblings = (
+const sumAcres = (records: readonly SiblingRecord[]) =>
+  sumFractions(records.map(record => record.acresApplied)).valueOf();
+
+const getSiblings = <Sibling extends SiblingRecord>(
   record: SiblingRecord,
-  records: readonly SiblingRecord[],
+  records: readonly Sibling[],
 ) =>
   records.filter(
     other =>
@@ -84,6 +88,32 @@ export function isDuplicateRecord(
   );
 }
 
+/** True for a duplicate whose acres would count its field twice, and so belong in no total. */
+export function isAcreageRepeated(
+  record: ApplicationRecord,
+  records: readonly ApplicationRecord[],
+): boolean {
+  if (!isDuplicateRecord(record, records)) {
+    return false;
+  }
+  const fieldRecords = [record, ...getSiblings(record, records)];
+  const orderedRecords = sortBy(fieldRecords, [
+    other => Number(isDuplicateRecord(other, fieldRecords)),
+    other => Number(other.isPartial),
+    'startAt',
+    'id',
+  ]);
+  const precedingRecords = orderedRecords.slice(
+    0,
+    orderedRecords.indexOf(record),
+  );
+  return (
+    precedingRecords.some(other => !other.isPartial) &&
+    sumAcres([...precedingRecords, record]) >
+      record.fieldAcres * ACRE_TOLERANCE_RATIO
+  );
+}
+
 function getUploadingFiles({
   record,
   tracks,
@@ -105,25 +135,9 @@ function getUploadingFiles({
   ].filter(text => text !== false);
 }
 
-function getReviewItems(input: RecordReviewInput): ReviewItem[] {
-  const { record, records } = input;
+/** The review items that depend on no other row. */
+export function getOwnReviewItems(record: ApplicationRecord): ReviewItem[] {
   const items: ReviewItem[] = [];
-  const recordedAcres = sumFractions(
-    [record, ...getSiblings(record, records)].map(
-      ({ acresApplied }) => acresApplied,
-    ),
-  ).valueOf();
-  if (isDuplicateRecord(record, records)) {
-    items.push({
-      kind: 'duplicate',
-      text: 'This field has a second record on the same job.',
-    });
-  } else if (recordedAcres > record.fieldAcres * ACRE_TOLERANCE_RATIO) {
-    items.push({
-      kind: 'acresExceedField',
-      text: `${formatAcres(recordedAcres)} are recorded on a field of ${formatAcres(record.fieldAcres)}.`,
-    });
-  }
   for (const flag of record.flags) {
     if (flag !== 'fieldAlreadyFinished') {
       items.push({ kind: flag, text: FLAG_TEXTS[flag] });
@@ -142,6 +156,25 @@ function getReviewItems(input: RecordReviewInput): ReviewItem[] {
       text: `Missing: ${missingItems.join(', ')}.`,
     });
   }
+  return items;
+}
+
+function getReviewItems(input: RecordReviewInput): ReviewItem[] {
+  const { record, records } = input;
+  const items: ReviewItem[] = [];
+  const recordedAcres = sumAcres([record, ...getSiblings(record, records)]);
+  if (isDuplicateRecord(record, records)) {
+    items.push({
+      kind: 'duplicate',
+      text: 'This field has a second record on the same job.',
+    });
+  } else if (recordedAcres > record.fieldAcres * ACRE_TOLERANCE_RATIO) {
+    items.push({
+      kind: 'acresExceedField',
+      text: `${formatAcres(recordedAcres)} are recorded on a field of ${formatAcres(record.fieldAcres)}.`,
+    });
+  }
+  items.push(...getOwnReviewItems(record));
   const uploadingFiles = getUploadingFiles(input);
   if (uploadingFiles.length > 0) {
     items.push({

@@ -18,6 +18,17 @@ const formPhotoSchema = photoInputSchema
   .extend({ id: idSchema, contentType: z.string() });
 export type FormPhoto = z.infer<typeof formPhotoSchema>;
 
+/** Values that a new record copies, and that only an amendment edits. */
+const amendmentDetailsSchema = z.object({
+  texts: z.record(z.string(), z.string()),
+  sprayGalPerAc: z.string(),
+  /** By product id. */
+  labels: z.record(
+    z.string(),
+    z.object({ epaRegistrationNo: z.string(), reiHours: z.string() }),
+  ),
+});
+
 /** What the record form holds, valid or not. It is plain JSON, with numbers as typed. */
 export const recordFormValuesSchema = z.object({
   /** YYYY-MM-DD of the start, in the record's time zone. */
@@ -37,5 +48,6 @@ export const recordFormValuesSchema = z.object({
   licenceNo: z.string(),
   notes: z.string(),
   photos: z.array(formPhotoSchema),
+  details: amendmentDetailsSchema.optional(),
 });
 export type RecordFormValues = z.infer<typeof recordFormValuesSchema>;

@@ -1,0 +1,2 @@
+export * from './createReportPdf';
+export type * from './types';

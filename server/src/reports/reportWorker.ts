@@ -1,0 +1,2 @@
+// The entry point of the worker thread that ReportRenderer starts.
+export { createReportPdf as default } from '@swathline/domain/report';
