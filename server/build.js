@@ -22,6 +22,7 @@ await build({
   absWorkingDir: serverDirectory,
   entryPoints: {
     main: 'src/main.ts',
+    reportWorker: 'src/reports/reportWorker.ts',
     importProcess: 'src/importers/importProcess.ts',
   },
   outdir: outputDirectory,

@@ -8,8 +8,6 @@ const TOOLING_PATH = /^(dev|test|bench|scripts|server)\/|\.test\.tsx?$/;
 
 /** References that findMissingGlobals reports, and that the library's source shows to be harmless. */
 const ALLOWED_REFERENCES: Record<string, string[]> = {
-  // The shapers of Indic and related scripts, chosen only for a font that covers them.
-  '@pdf-lib/fontkit': ['regeneratorRuntime'],
   // Assigned as a property of globalThis in the same module.
   '@react-navigation/native': ['REACT_NAVIGATION_DEVTOOLS'],
   // The fetch adapter.

@@ -1,40 +1,60 @@
-import { deburr } from 'es-toolkit';
+import { createFileName, type FileLabel } from '@swathline/domain';
 import { strToU8 } from 'fflate';
+import { v4 as createUuid } from 'uuid';
+import type { RouteRequest } from '../api/types';
 import type { MemberCore } from './createMemberCore';
 import { getDownloadDirectory } from './memberPaths';
 
-const MAX_BASE_NAME_LENGTH = 60;
+type ShareContext = Pick<MemberCore, 'adapters' | 'memberId'>;
 
-export interface GeneratedFile {
-  /** Any text; the file name keeps its ASCII letters and digits, which every guidance unit can list. */
-  title: string;
-  extension: string;
+interface SharedFile extends FileLabel {
   contentType: string;
+}
+
+export interface GeneratedFile extends SharedFile {
   content: string | Uint8Array;
 }
 
-function createFileName({ title, extension }: GeneratedFile): string {
-  const words = deburr(title)
-    .replace(/['’]/g, '')
-    .match(/[a-z0-9]+/gi) ?? ['Swathline'];
-  return `${words.join('-').slice(0, MAX_BASE_NAME_LENGTH)}.${extension}`;
-}
-
 /** Opens the platform's share sheet with a file that stays in app storage only meanwhile. */
-export async function shareGeneratedFile(
-  { adapters, memberId }: Pick<MemberCore, 'adapters' | 'memberId'>,
-  file: GeneratedFile,
+async function shareTemporaryFile(
+  { adapters, memberId }: ShareContext,
+  file: SharedFile,
+  writeFile: (path: string) => Promise<unknown>,
 ): Promise<void> {
-  const { content, contentType } = file;
-  const directory = `${getDownloadDirectory(memberId)}/shared`;
+  const directory = `${getDownloadDirectory(memberId)}/shared/${createUuid()}`;
   const path = `${directory}/${createFileName(file)}`;
   try {
-    await adapters.fileStorage.writeFile(
+    await writeFile(path);
+    await adapters.shareSheet.shareFile({
       path,
-      typeof content === 'string' ? strToU8(content) : content,
-    );
-    await adapters.shareSheet.shareFile({ path, contentType });
+      contentType: file.contentType,
+    });
   } finally {
     await adapters.fileStorage.removePath(directory);
   }
+}
+
+export function shareGeneratedFile(
+  context: ShareContext,
+  { content, ...file }: GeneratedFile,
+): Promise<void> {
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  return shareTemporaryFile(context, file, path =>
+    context.adapters.fileStorage.writeFile(path, bytes),
+  );
+}
+
+/** Shares a file that the server generates, without holding it in memory. */
+export function shareServerFile(
+  context: ShareContext & Pick<MemberCore, 'api'>,
+  file: SharedFile,
+  request: RouteRequest,
+): Promise<void> {
+  return shareTemporaryFile(context, file, path =>
+    context.api.downloadFile({
+      ...request,
+      path,
+      contentTypePrefix: file.contentType,
+    }),
+  );
 }

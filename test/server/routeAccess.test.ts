@@ -122,6 +122,26 @@ const ROUTE_RULES: Record<string, RouteRule> = {
     send: api => api.get(`/records/${record.entityId}/revisions`),
     otherOperation: 'not_found',
   },
+  'GET /records/:id/report': {
+    permitted: MEMBERS,
+    send: api => api.get(`/records/${record.entityId}/report`),
+    otherOperation: 'not_found',
+  },
+  'GET /jobs/:id/report': {
+    permitted: MEMBERS,
+    send: api => api.get(`/jobs/${record.payload.jobId}/report`),
+    otherOperation: 'not_found',
+  },
+  'GET /exports/records.pdf': {
+    permitted: DISPATCHERS,
+    otherOperation: 'not_found',
+  },
+  'GET /exports/records.csv': { permitted: DISPATCHERS },
+  'GET /tracks/:id/export': {
+    permitted: MEMBERS,
+    send: api => api.get(`/tracks/${track.entityId}/export?format=gpx`),
+    otherOperation: 'not_found',
+  },
   'GET /tracks/:id': {
     permitted: MEMBERS,
     send: api => api.get(`/tracks/${track.entityId}`),

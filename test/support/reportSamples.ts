@@ -7,7 +7,7 @@ import {
 import type { ReportEntry } from '@swathline/domain/report';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
-import { extractText } from 'unpdf';
+import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { buildRecord, TEST_CENTER, TEST_TIME_MS } from '../builders';
 
 /** The text of each page, with all white space reduced to single spaces. */
@@ -44,4 +44,39 @@ export function buildOrientedJpeg(orientation: number): Promise<Buffer> {
     .withMetadata({ orientation })
     .jpeg()
     .toBuffer();
+}
+
+function describeDirection(x = 0, y = 0): string {
+  if (Math.abs(x) > Math.abs(y)) {
+    return x > 0 ? 'right' : 'left';
+  }
+  return y > 0 ? 'top' : 'bottom';
+}
+
+/** For each image, the sides of the page toward which its first row and its first column lie. */
+export async function listImagePlacements(pdf: Uint8Array): Promise<string[]> {
+  const { OPS, Util } = await getResolvedPDFJS();
+  const document = await getDocumentProxy(new Uint8Array(pdf));
+  const placements: string[] = [];
+  for (const pageNumber of range(1, document.numPages + 1)) {
+    const page = await document.getPage(pageNumber);
+    const { fnArray, argsArray } = await page.getOperatorList();
+    const matrices = [[1, 0, 0, 1, 0, 0]];
+    fnArray.forEach((operator, index) => {
+      const matrix = matrices.at(-1)!;
+      const [a = 0, b = 0, c, d] = matrix;
+      if (operator === OPS.save) {
+        matrices.push(matrix);
+      } else if (operator === OPS.restore) {
+        matrices.pop();
+      } else if (operator === OPS.transform) {
+        matrices.splice(-1, 1, Util.transform(matrix, argsArray[index]));
+      } else if (operator === OPS.paintImageXObject) {
+        placements.push(
+          `${describeDirection(c, d)} ${describeDirection(-a, -b)}`,
+        );
+      }
+    });
+  }
+  return placements;
 }

@@ -1,3 +1,4 @@
+export * from './createFileName';
 export * from './dates';
 export * from './durations';
 export * from './formatByteCount';

@@ -39,6 +39,11 @@ export function formatRecordTitle(record: RecordContent): string {
   ]).join(' ');
 }
 
+/** Names the report of the job that `record` belongs to. */
+export function formatJobReportTitle(record: RecordContent): string {
+  return formatRecordTitle({ ...record, fieldName: 'Job' });
+}
+
 export function formatProductTotal({ amount, unit }: ProductTotal): string {
   return amount === null ? 'Unknown amount' : formatAmount(amount, unit);
 }

@@ -2,6 +2,7 @@ export * from './computeAppliedMix';
 export * from './createJobSnapshot';
 export * from './createRecordFormSchema';
 export * from './createRecordPrefill';
+export * from './createTrackExport';
 export * from './deductRecordedAcres';
 export * from './describeJobChanges';
 export * from './describeRecordChanges';

@@ -1,6 +1,6 @@
 /// <reference path="./roboto-base64.d.ts" />
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
-import fontkit from '@pdf-lib/fontkit';
+import fontkit from '@cantoo/fontkit';
 import { memoize, sumBy } from 'es-toolkit';
 import fontFiles from 'roboto-base64';
 

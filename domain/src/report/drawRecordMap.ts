@@ -21,8 +21,10 @@ export interface RecordMapContent {
   coverage: Coverage | null;
 }
 
-/** The map extends this far beyond the field for turns and hazards, so a ferry leg cannot shrink the field. */
-const MAX_SURROUNDINGS_M = 400;
+/** How far the map extends beyond the field to show these; a ferry leg must not shrink the field. */
+const MAX_MARGINS_M = { track: 120, hazard: 400 };
+/** Keeps the field clear of the wind and north arrows. */
+const SIDE_GUTTER = 34;
 
 export const MAP_PAINTS = {
   boundary: { stroke: COLORS.text, strokeWidth: 1.4 },
@@ -42,21 +44,26 @@ const listCorners = ({ x, y, width, height }: Box): PlanarPoint[] => [
   [x, y + height],
 ];
 
-function computeMapBounds(content: RecordMapContent): Bounds {
-  const { fieldBoundary } = content.record;
-  const maxBounds = expandBounds(
-    computePolygonBounds(fieldBoundary),
-    MAX_SURROUNDINGS_M,
-  );
-  return computeBounds(
-    [
-      ...fieldBoundary.coordinates,
-      ...(content.coverage?.trackLines ?? []),
-      content.hazards.map(getHazardPoint),
-    ]
-      .flat()
-      .filter(point => isPointInBounds(point, maxBounds)),
-  );
+function computeMapBounds({
+  record,
+  hazards,
+  coverage,
+}: RecordMapContent): Bounds {
+  function selectNearbyPoints(points: LonLat[], marginM: number) {
+    const bounds = expandBounds(
+      computePolygonBounds(record.fieldBoundary),
+      marginM,
+    );
+    return points.filter(point => isPointInBounds(point, bounds));
+  }
+  return computeBounds([
+    ...record.fieldBoundary.coordinates.flat(),
+    ...selectNearbyPoints(
+      coverage?.trackLines.flat() ?? [],
+      MAX_MARGINS_M.track,
+    ),
+    ...selectNearbyPoints(hazards.map(getHazardPoint), MAX_MARGINS_M.hazard),
+  ]);
 }
 
 export function drawHazardMarker(
@@ -81,11 +88,11 @@ export function drawRecordMap(
   const { record, hazards, coverage } = content;
   const { project, metersPerUnit } = createBoxProjection(
     computeMapBounds(content),
-    { ...box, padding: 16 },
+    { width: box.width - 2 * SIDE_GUTTER, height: box.height, padding: 24 },
   );
   function projectToPage(point: LonLat): PlanarPoint {
     const [x, y] = project(point);
-    return [box.x + x, box.y + y];
+    return [box.x + SIDE_GUTTER + x, box.y + y];
   }
   const projectLines = (lines: LonLat[][] = []) =>
     lines.map(line => simplifyLine(line, metersPerUnit / 8).map(projectToPage));
@@ -107,9 +114,11 @@ export function drawRecordMap(
     page.drawPaths(boundary, MAP_PAINTS.boundary);
     page.drawPaths(projectLines(powerLines), MAP_PAINTS.powerLine);
   });
-  hazards.map(getHazardPoint).forEach((point, index) => {
-    if (isPointInBounds(project(point), [0, 0, box.width, box.height])) {
-      drawHazardMarker(page, projectToPage(point), index);
+  const frame = computeBounds(listCorners(box));
+  hazards.forEach((hazard, index) => {
+    const center = projectToPage(getHazardPoint(hazard));
+    if (isPointInBounds(center, frame)) {
+      drawHazardMarker(page, center, index);
     }
   });
   drawWindArrow(page, box, record);

@@ -1,5 +1,6 @@
 import { authRoutes } from './auth';
 import { authLinkPageRoutes } from './authLinkPages';
+import { exportRoutes } from './exports';
 import { importRoutes } from './imports';
 import { photoRoutes } from './photos';
 import { positionRoutes } from './positions';
@@ -13,6 +14,7 @@ import type { RoutePlugin } from './types';
 export const ROUTE_PLUGINS: readonly RoutePlugin[] = [
   authRoutes,
   authLinkPageRoutes,
+  exportRoutes,
   importRoutes,
   photoRoutes,
   positionRoutes,

@@ -38,24 +38,32 @@ export async function validatePhotoImage(content: Buffer): Promise<void> {
   }
 }
 
+/** Rotated by its EXIF orientation, and reduced to at most `maxEdgePx`. */
+export function renderUprightJpeg(
+  original: Buffer,
+  maxEdgePx: number,
+): Promise<Buffer> {
+  return openImage(original)
+    .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
+}
+
 /** The original when it is upright and within `maxEdgePx`; otherwise a rotated and reduced JPEG. */
 export async function renderPhotoImage(
   original: Buffer,
   maxEdgePx: number = Infinity,
 ): Promise<PhotoImage> {
-  const image = openImage(original);
-  const { format, width, height, orientation = 1 } = await image.metadata();
-  const isTooLarge = Math.max(width, height) > maxEdgePx;
-  if (orientation === 1 && !isTooLarge) {
+  const metadata = await openImage(original).metadata();
+  const { format, width, height, orientation = 1 } = metadata;
+  const edgePx = Math.max(width, height);
+  if (orientation === 1 && edgePx <= maxEdgePx) {
     return { content: original, contentType: `image/${format}` };
   }
-  if (isTooLarge) {
-    image.resize(maxEdgePx, maxEdgePx, { fit: 'inside' });
-  }
-  const content = await image
-    .autoOrient()
-    .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer();
-  return { content, contentType: 'image/jpeg' };
+  return {
+    content: await renderUprightJpeg(original, Math.min(edgePx, maxEdgePx)),
+    contentType: 'image/jpeg',
+  };
 }
