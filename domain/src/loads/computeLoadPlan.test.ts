@@ -11,7 +11,6 @@ import {
   computeDayTotals,
   computeLoadPlan,
   describeLoad,
-  getNextLoadToMix,
   type LoadPlanInput,
 } from '.';
 
@@ -326,14 +325,12 @@ describe('computeLoadPlan with marked loads', () => {
     },
   );
 
-  it('finds the next load and totals the products across jobs', () => {
+  it('totals the products across jobs', () => {
     const plans = [
       editJob(scenario, { status: 'cancelled' }),
       markLoads(scenario, [0, 1, 2]),
       markLoads(scenario, [0]),
     ].map(computeLoadPlan);
-    expect(getNextLoadToMix(plans)).toBe(plans[2]?.loads[1]);
-    expect(getNextLoadToMix(plans.slice(0, 2))).toBeUndefined();
     const { products, water } = computeDayTotals(plans);
     expect(
       [...products, water].map(total => [

@@ -1,7 +1,6 @@
 export * from './computeDayTotals';
 export * from './computeLoadPlan';
 export * from './describeLoad';
-export * from './getNextLoadToMix';
 export * from './getUpcomingMixes';
 export { getRemainingAcres } from './recordedAcres';
 export * from './types';
