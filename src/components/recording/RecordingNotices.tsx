@@ -1,11 +1,14 @@
 import { formatNumber, METERS_PER_FOOT } from '@swathline/domain';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_FIX_ACCURACY_M } from '../../services/recording/FixSampler';
 import type { Recording } from '../../services/recording/Recording';
 import { LocationNotice } from '../map';
-import { NoticeBanner } from '../ui';
+import { Column, NoticeBanner } from '../ui';
 import { RecordedJobNotice } from './RecordedJobNotice';
 import { useFixProblem } from './useFixProblem';
+
+const MAX_WINDOW_SHARE = 0.3;
 
 const SIGNAL_NOTICES = {
   noSignal: {
@@ -41,17 +44,21 @@ function TrackNotice({ recording }: { recording: Recording }) {
     problem && (
       <LocationNotice
         isFloating
-        message="No points are being recorded. Turn it on and this track carries on."
+        message="No points are recorded until you turn it on."
       />
     )
   );
 }
 
+/** Scrolls within a share of the window, so that a long notice leaves part of the map in view. */
 export function RecordingNotices({ recording }: { recording: Recording }) {
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
   return (
-    <>
-      <RecordedJobNotice jobField={recording.draft} />
-      <TrackNotice recording={recording} />
-    </>
+    <ScrollView style={{ maxHeight }} alwaysBounceVertical={false}>
+      <Column gap="sm">
+        <RecordedJobNotice jobField={recording.draft} />
+        <TrackNotice recording={recording} />
+      </Column>
+    </ScrollView>
   );
 }

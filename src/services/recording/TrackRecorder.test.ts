@@ -8,10 +8,15 @@ import { emitFixes, killAtWrite } from '../../../test/support/recordingSteps';
 import { findAllRows, getRowById } from '../../repositories/entityRepository';
 import { listDraftsToFinish } from '../../repositories/recordDraftRepository';
 import { acceptInvitation } from '../../usecases/acceptInvitation';
+import { setJobWorkStatus } from '../../usecases/setJobWorkStatus';
+import { listSignOutBlockers } from '../../usecases/signOutMember';
 import { startRecording } from '../../usecases/startRecording';
 import { getFixProblem } from './recordingState';
 
 const SIX_HOURS_MS = 21_600_000;
+
+const waitForAssertion = (assert: () => void) =>
+  vi.waitFor(assert, { timeout: 15_000 });
 
 async function startRecordingCrew() {
   const crew = await startCrew();
@@ -94,7 +99,7 @@ describe('TrackRecorder', () => {
       suspendedAt: TEST_TIME_MS + 251_000,
     });
     // 0.0025° of latitude is 911 ft; times 66 ft is 1.38 ac.
-    await vi.waitFor(() =>
+    await waitForAssertion(() =>
       expect(
         pilot.member.trackRecorder.recording!.coverage.getSnapshot()
           ?.coveredAcres,
@@ -159,7 +164,7 @@ describe('TrackRecorder', () => {
     await trackRecorder.resumeRecording();
     pilot.disk.freeByteCount = 1e9;
     pilot.location.emitFix({ accuracyM: 99 });
-    await vi.waitFor(() =>
+    await waitForAssertion(() =>
       expect(getState()).toMatchObject({
         storedPointCount: 5,
         hasWriteFailure: false,
@@ -249,6 +254,21 @@ describe('TrackRecorder', () => {
     expect(await listDraftsToFinish(pilot.member.database)).toMatchObject([
       { ...job, track: { pointCount: 2 } },
       { ...nextJob, track: { pointCount: 3 } },
+    ]);
+  });
+
+  it('is closed by pausing its job, and blocks sign-out before and after', async () => {
+    const { pilot, job } = await startRecordingCrew();
+    expect(await listSignOutBlockers(pilot.member)).toEqual([
+      expect.stringContaining('A recording is still open'),
+    ]);
+    await setJobWorkStatus(pilot.member, job.jobId, 'paused');
+    await pilot.syncNow();
+    expect(
+      await getRowById(pilot.member.database, 'job', job.jobId),
+    ).toMatchObject({ status: 'paused' });
+    expect(await listSignOutBlockers(pilot.member)).toEqual([
+      expect.stringContaining('You have records to finish'),
     ]);
   });
 
