@@ -1,6 +1,14 @@
-import type { RecordFormValues, Track } from '@swathline/domain';
+import {
+  getFieldProgress,
+  type RecordFormValues,
+  type Track,
+} from '@swathline/domain';
+import type { Transaction } from '../database/types';
 import { findDraft, saveDraft } from '../repositories/draftRepository';
-import { findJobDetails } from '../repositories/jobRepository';
+import {
+  findRowsByParentIds,
+  getRowById,
+} from '../repositories/entityRepository';
 import {
   hasOpenTrack,
   isSameJobField,
@@ -24,58 +32,71 @@ export interface OpenedRecordDraft {
 
 /** A closed track of the member's without a record. Its draft is on another device, or was lost with one. */
 async function findUnrecordedTrack(
-  { database, memberId }: UseCaseContext,
-  { jobId, fieldId }: JobFieldKey,
+  transaction: Transaction,
+  memberId: string,
+  { jobId, fieldId, prefill }: RecordDraft,
 ): Promise<Track | undefined> {
-  return (await findJobDetails(database, jobId))?.stops
-    .find(stop => stop.field.id === fieldId)
-    ?.progress.unrecordedTracks.find(
-      track => track.createdBy === memberId && track.endAt !== null,
-    );
+  return getFieldProgress(
+    await getRowById(transaction, 'job', jobId),
+    { id: fieldId, acres: prefill.subject.fieldAcres },
+    {
+      records: await findRowsByParentIds(transaction, 'record', [jobId]),
+      tracks: await findRowsByParentIds(transaction, 'track', [jobId]),
+    },
+  ).unrecordedTracks.find(
+    track => track.createdBy === memberId && track.endAt !== null,
+  );
 }
 
 async function findOrCreateDraft(
+  transaction: Transaction,
   context: UseCaseContext,
   jobField: JobFieldKey,
-): Promise<RecordDraft | null> {
-  const { database, trackRecorder } = context;
-  const existingDraft = (await listRecordDrafts(database)).find(draft =>
+): Promise<RecordDraft> {
+  const existingDraft = (await listRecordDrafts(transaction)).find(draft =>
     isSameJobField(draft, jobField),
   );
   if (existingDraft) {
-    return hasOpenTrack(existingDraft)
-      ? trackRecorder.closeRecording()
-      : existingDraft;
+    return existingDraft;
   }
-  const track = await findUnrecordedTrack(context, jobField);
+  const newDraft = await createRecordDraft(transaction, context, jobField);
+  const track = await findUnrecordedTrack(
+    transaction,
+    context.memberId,
+    newDraft,
+  );
   const draft = {
-    ...(await createRecordDraft(context, jobField)),
+    ...newDraft,
     ...(track && { track, startAt: track.startAt }),
   };
-  await database.runTransaction(transaction =>
-    saveDraft(transaction, RECORD_DRAFT, draft.id, draft),
-  );
+  await saveDraft(transaction, RECORD_DRAFT, draft.id, draft);
   return draft;
 }
 
 /**
- * For a field, opens its oldest draft, closing that draft's recording if it is open, or creates one.
+ * For a field, opens its oldest draft or creates one. Closes the draft's recording if it is open.
  * Resolves null for a `draftId` that was saved or discarded.
  */
 export async function openRecordDraft(
   context: UseCaseContext,
   target: { draftId: string } | JobFieldKey,
 ): Promise<OpenedRecordDraft | null> {
-  const { database } = context;
-  const draft = await ('draftId' in target
-    ? findDraft(database, RECORD_DRAFT, target.draftId)
-    : findOrCreateDraft(context, target));
-  if (!draft) {
-    return null;
+  const opened = await context.database.runTransaction(async transaction => {
+    const draft = await ('draftId' in target
+      ? findDraft(transaction, RECORD_DRAFT, target.draftId)
+      : findOrCreateDraft(transaction, context, target));
+    return draft
+      ? {
+          draft,
+          changes:
+            (await findDraft(transaction, RECORD_FORM_CHANGES, draft.id)) ?? {},
+          sharesField: (await listSiblingDrafts(transaction, draft)).length > 0,
+        }
+      : null;
+  });
+  if (!opened || !hasOpenTrack(opened.draft)) {
+    return opened;
   }
-  return {
-    draft,
-    changes: (await findDraft(database, RECORD_FORM_CHANGES, draft.id)) ?? {},
-    sharesField: (await listSiblingDrafts(database, draft)).length > 0,
-  };
+  const closedDraft = await context.trackRecorder.closeRecording();
+  return closedDraft && { ...opened, draft: closedDraft };
 }

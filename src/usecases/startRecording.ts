@@ -40,7 +40,9 @@ export async function startRecording(
   await assertJobIsRecordable(context, jobField);
   const { swathWidthFt } = await getRowById(database, 'member', memberId);
   await trackRecorder.openRecording(
-    await createRecordDraft(context, jobField),
+    await database.runTransaction(transaction =>
+      createRecordDraft(transaction, context, jobField),
+    ),
     swathWidthFt,
   );
 }

@@ -1,7 +1,7 @@
 import { formatRate, type Product } from '@swathline/domain';
-import { deburr } from 'es-toolkit';
 import { useState } from 'react';
 import { useAllRows } from '../../hooks/useRow';
+import { normalizeSearchText } from '../../repositories/searchKeys';
 import { SearchPickerSheet } from '../ui';
 
 interface RecordProductPickerProps {
@@ -9,8 +9,6 @@ interface RecordProductPickerProps {
   onSelect(product: Product): void;
   onDismiss(): void;
 }
-
-const normalizeText = (text: string) => deburr(text).trim().toLowerCase();
 
 export function RecordProductPicker({
   excludedIds,
@@ -20,7 +18,9 @@ export function RecordProductPicker({
   const products = useAllRows('product').data?.filter(
     ({ id, name }) =>
       !excludedIds.includes(id) &&
-      normalizeText(name).includes(normalizeText(searchText)),
+      normalizeSearchText(name).includes(
+        normalizeSearchText(searchText.trim()),
+      ),
   );
   return (
     <SearchPickerSheet
