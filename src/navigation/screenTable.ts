@@ -16,6 +16,10 @@ import { OfflineAreaEditorScreen } from '../screens/offlineMaps/OfflineAreaEdito
 import { OfflineAreasScreen } from '../screens/offlineMaps/OfflineAreasScreen';
 import { RecordFormScreen } from '../screens/recording/RecordFormScreen';
 import { RecordingScreen } from '../screens/recording/RecordingScreen';
+import { RecordAmendmentScreen } from '../screens/records/RecordAmendmentScreen';
+import { RecordDetailScreen } from '../screens/records/RecordDetailScreen';
+import { RecordExportScreen } from '../screens/records/RecordExportScreen';
+import { RecordsScreen } from '../screens/records/RecordsScreen';
 import { DeviceStatusScreen } from '../screens/settings/DeviceStatusScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -31,6 +35,7 @@ export const TAB_SCREENS: {
   Fields: FieldsScreen,
   Dispatch: DispatchScreen,
   Map: MapScreen,
+  Records: RecordsScreen,
   Settings: SettingsScreen,
   Today: TodayScreen,
 };
@@ -50,6 +55,9 @@ export const STACK_SCREENS: {
   ProductEditor: ProductEditorScreen,
   Products: ProductsScreen,
   Profile: ProfileScreen,
+  RecordAmendment: RecordAmendmentScreen,
+  RecordDetail: RecordDetailScreen,
+  RecordExport: RecordExportScreen,
   RecordForm: RecordFormScreen,
   Recording: RecordingScreen,
   SyncStatus: SyncStatusScreen,

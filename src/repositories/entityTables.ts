@@ -5,6 +5,7 @@ import {
   type EntityName,
 } from '@swathline/domain';
 import type { SqlValue } from '../device';
+import { RECORD_COLUMNS } from './recordColumns';
 import { createSortKey, normalizeSearchText } from './searchKeys';
 
 export interface EntityTable<Name extends EntityName> {
@@ -94,43 +95,38 @@ export const ENTITY_TABLES: { [Name in EntityName]: EntityTable<Name> } = {
   track: {
     table: 'tracks',
     parentColumn: 'job_id',
-    columns: ['job_id', 'field_id', 'created_by', 'start_at', 'end_at'],
+    columns: [
+      'job_id',
+      'field_id',
+      'created_by',
+      'start_at',
+      'end_at',
+      'uploaded',
+    ],
     getValues: track => [
       track.jobId,
       track.fieldId,
       track.createdBy,
       track.startAt,
       track.endAt,
+      Number(track.uploaded),
     ],
   },
   record: {
     table: 'records',
     parentColumn: 'job_id',
-    columns: [
-      'job_id',
-      'field_id',
-      'completed_by',
-      'start_at',
-      'end_at',
-      'field_name',
-      'customer',
-      'acres_applied',
-    ],
-    getValues: record => [
-      record.jobId,
-      record.fieldId,
-      record.completedBy,
-      record.startAt,
-      record.endAt,
-      record.fieldName,
-      record.customer,
-      record.acresApplied,
-    ],
+    columns: Object.keys(RECORD_COLUMNS),
+    getValues: record =>
+      Object.values(RECORD_COLUMNS).map(getValue => getValue(record)),
   },
   photo: {
     table: 'photos',
     parentColumn: 'record_id',
-    columns: ['record_id', 'deleted'],
-    getValues: photo => [photo.recordId, Number(photo.deleted)],
+    columns: ['record_id', 'deleted', 'is_settled'],
+    getValues: photo => [
+      photo.recordId,
+      Number(photo.deleted),
+      Number(photo.deleted || photo.remoteUrl !== null),
+    ],
   },
 };

@@ -6,6 +6,7 @@ import { combineServices } from './memberLifecycle';
 import { createPositionCache } from './positions/createPositionCache';
 import { PositionPublisher } from './positions/PositionPublisher';
 import { TrackRecorder } from './recording/TrackRecorder';
+import { createRecordFileCache } from './records/createRecordFileCache';
 import { MapTiles } from './tiles/MapTiles';
 
 /** The composition root of a signed-in member. Only the session manager calls `lifecycle`. */
@@ -21,6 +22,7 @@ export async function createMemberServices(options: MemberOptions) {
   const positionPublisher = new PositionPublisher(core, locationService);
   const positionCache = createPositionCache(core);
   const jobChangeTracker = createJobChangeTracker(core);
+  const recordFileCache = createRecordFileCache(core);
   return {
     ...core,
     jobChangeTracker,
@@ -28,6 +30,7 @@ export async function createMemberServices(options: MemberOptions) {
     mapTiles,
     positionCache,
     positionPublisher,
+    recordFileCache,
     trackRecorder,
     lifecycle: combineServices(
       [
@@ -38,6 +41,7 @@ export async function createMemberServices(options: MemberOptions) {
         positionCache,
         createJobNotifier(core),
         jobChangeTracker,
+        recordFileCache,
         mapTiles,
       ],
       core.adapters.errorLog,

@@ -1,4 +1,4 @@
-import type { RecordContent } from '../model';
+import type { ProductTotal, RecordContent } from '../model';
 import { RATE_UNITS } from '../quantities';
 import { RECORD_TEXT_LABELS } from './recordLabels';
 
@@ -10,6 +10,14 @@ const EXPECTED_PROPERTIES = [
   'crop',
   'targetPest',
 ] as const;
+
+/** Adjuvants and fertilizers have no registration; they are told apart by an REI of 0 and unrestricted use. */
+export function lacksEpaNumber(product: ProductTotal): boolean {
+  return (
+    product.epaRegistrationNo === '' &&
+    (product.reiHours !== 0 || product.isRestrictedUse)
+  );
+}
 
 /** The labels of what an application record usually holds and `record` lacks. None of them blocks saving. */
 export function getMissingItems(record: RecordContent): string[] {
@@ -28,7 +36,7 @@ export function getMissingItems(record: RecordContent): string[] {
     hasLiquid && record.sprayGalPerAc === null && 'Spray volume',
     ...record.productTotals.flatMap(product => [
       product.amount === null && `Total of ${product.name}`,
-      product.epaRegistrationNo === '' && `EPA number of ${product.name}`,
+      lacksEpaNumber(product) && `EPA number of ${product.name}`,
       product.reiHours === null && `REI of ${product.name}`,
     ]),
   ].filter(label => label !== false);

@@ -13,6 +13,7 @@ import {
   formatReiHours,
   formatSprayVolume,
   getMethodVocabulary,
+  lacksEpaNumber,
   NOT_RECORDED_LABEL,
 } from '../records';
 import {
@@ -36,7 +37,8 @@ const PRODUCT_COLUMNS: TableColumn<ProductTotal>[] = [
   {
     title: 'EPA reg. no.',
     weight: 80,
-    formatCell: row => row.epaRegistrationNo || NOT_RECORDED_LABEL,
+    formatCell: row =>
+      lacksEpaNumber(row) ? NOT_RECORDED_LABEL : row.epaRegistrationNo || '—',
   },
   {
     title: 'Restricted use',

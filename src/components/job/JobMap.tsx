@@ -8,11 +8,13 @@ import {
   CompactMap,
   computeFitBounds,
 } from '../map';
+import { usePartialCoverageFeatures } from '../records/useRecordMedia';
 import { JOB_STATUS_TONES } from '../ui';
 
 export function JobMap({ details }: { details: JobDetails }) {
   const { title, stops, hazards: nearbyHazards } = details;
   const tone = JOB_STATUS_TONES[details.job.status];
+  const coverageFeatures = usePartialCoverageFeatures(details.job.id);
   const scene = useMemo(() => {
     const { hazards, obstacles } = getHazardRows(nearbyHazards);
     const fields = stops.map(stop => stop.field);
@@ -42,5 +44,11 @@ export function JobMap({ details }: { details: JobDetails }) {
       ),
     };
   }, [stops, nearbyHazards, tone]);
-  return <CompactMap title={title} {...scene} />;
+  return (
+    <CompactMap
+      title={title}
+      fitBounds={scene.fitBounds}
+      features={[...coverageFeatures, ...scene.features]}
+    />
+  );
 }

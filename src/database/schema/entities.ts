@@ -68,7 +68,9 @@ export const ENTITY_STATEMENTS = [
     'created_by TEXT',
     'start_at INTEGER NOT NULL',
     'end_at INTEGER',
+    'uploaded INTEGER NOT NULL',
   ]),
+  'CREATE INDEX uploaded_tracks ON tracks (id, uploaded) WHERE uploaded',
   'CREATE INDEX tracks_by_job ON tracks (job_id)',
   'CREATE INDEX open_tracks_by_author ON tracks (created_by) WHERE end_at IS NULL',
 
@@ -77,15 +79,32 @@ export const ENTITY_STATEMENTS = [
     'completed_by TEXT NOT NULL',
     'start_at INTEGER NOT NULL',
     'end_at INTEGER NOT NULL',
-    'field_name TEXT NOT NULL COLLATE NOCASE',
     CUSTOMER,
-    'acres_applied REAL NOT NULL',
+    'search_text TEXT NOT NULL',
+    'product_ids TEXT NOT NULL',
+    'track_id TEXT',
+    'photo_ids TEXT NOT NULL',
+    'is_unreviewed INTEGER NOT NULL',
+    'has_review_items INTEGER NOT NULL',
+    'finishes_field INTEGER NOT NULL',
+    'counted_acres REAL NOT NULL',
+    'max_field_acres REAL NOT NULL',
   ]),
-  'CREATE INDEX records_by_job ON records (job_id)',
+  `CREATE INDEX records_by_job ON records (
+    job_id, field_id, is_unreviewed, finishes_field, counted_acres, max_field_acres
+  )`,
   'CREATE INDEX records_by_field ON records (field_id, start_at)',
   'CREATE INDEX records_by_author ON records (completed_by, start_at)',
-  'CREATE INDEX records_by_start ON records (start_at)',
+  `CREATE INDEX records_by_start ON records (
+    start_at, id, completed_by, customer, search_text, product_ids,
+    counted_acres, is_unreviewed, has_review_items, track_id, photo_ids
+  )`,
 
-  defineEntityTable('photos', ['record_id TEXT NOT NULL', DELETED]),
+  defineEntityTable('photos', [
+    'record_id TEXT NOT NULL',
+    DELETED,
+    'is_settled INTEGER NOT NULL',
+  ]),
+  'CREATE INDEX settled_photos ON photos (id, is_settled) WHERE is_settled',
   'CREATE INDEX photos_by_record ON photos (record_id)',
 ];

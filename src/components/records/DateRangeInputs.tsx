@@ -1,0 +1,56 @@
+import { isEqual } from 'es-toolkit';
+import { useToday } from '../../hooks/useClock';
+import { DateTimeInput, EqualColumns, Row } from '../ui';
+import { getPresetRanges, type DateRange } from './dateRanges';
+import { FilterChip } from './FilterChip';
+
+interface DateRangeInputsProps {
+  range: DateRange;
+  onChange(range: DateRange): void;
+  /** Defaults to `onChange`. */
+  onPresetSelect?(range: DateRange): void;
+}
+
+/** A day moved past the other end takes that end along, so the range is never reversed. */
+export function DateRangeInputs({
+  range,
+  onChange,
+  onPresetSelect = onChange,
+}: DateRangeInputsProps) {
+  const presets = Object.entries(getPresetRanges(useToday()));
+  return (
+    <>
+      <Row canWrap role="radiogroup" aria-label="Period">
+        {presets.map(([label, preset]) => (
+          <FilterChip
+            key={label}
+            role="radio"
+            label={label}
+            isActive={isEqual(preset, range)}
+            onPress={() => onPresetSelect(preset)}
+          />
+        ))}
+      </Row>
+      <EqualColumns minColumnWidth={140}>
+        <DateTimeInput
+          label="First day"
+          mode="date"
+          dateStyle="full"
+          value={range.from}
+          onChange={from =>
+            onChange({ from, to: from > range.to ? from : range.to })
+          }
+        />
+        <DateTimeInput
+          label="Last day"
+          mode="date"
+          dateStyle="full"
+          value={range.to}
+          onChange={to =>
+            onChange({ from: to < range.from ? to : range.from, to })
+          }
+        />
+      </EqualColumns>
+    </>
+  );
+}
