@@ -1,4 +1,5 @@
 import { formatCount } from '@swathline/domain';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FooterButton, IconButton } from '../ui';
 import { filterJobsForAction, type JobActionName } from './jobActions';
@@ -17,11 +18,13 @@ export function DayFooter({
   const drafts = day.routeJobs.filter(
     ({ job }) => job.status === 'draft' && job.assigneeId !== null,
   );
+  // On a phone the two buttons share their row with the map button.
+  const hasIcons = useIsTablet() || drafts.length === 0;
   return (
     <>
       <FooterButton
         variant={drafts.length > 0 ? 'outlined' : 'filled'}
-        icon="plus"
+        icon={hasIcons ? 'plus' : undefined}
         label="New job"
         onPress={() =>
           navigation.navigate('JobEditor', {
@@ -32,7 +35,7 @@ export function DayFooter({
       />
       {drafts.length > 0 && (
         <FooterButton
-          icon="send"
+          icon={hasIcons ? 'send' : undefined}
           label={`Send ${formatCount(drafts.length, 'draft')}`}
           onPress={() => actions.runAction('send', drafts)}
         />

@@ -70,6 +70,15 @@ function LostEditsBanner() {
 const countJobs = (route: DispatchRoute) =>
   route.jobs.length + route.earlierJobs.length;
 
+/** The first word of the name, unless another route shares it. */
+function getShortName(route: DispatchRoute, routes: DispatchRoute[]): string {
+  const getFirstWord = ({ name }: DispatchRoute) => name.replace(/\s.*/, '');
+  const isShared = routes.some(
+    other => other !== route && getFirstWord(other) === getFirstWord(route),
+  );
+  return isShared ? route.name : getFirstWord(route);
+}
+
 function RouteFilter({ routes, selectedRoute, setRouteId }: DispatchDay) {
   return (
     <ScrollView
@@ -84,7 +93,7 @@ function RouteFilter({ routes, selectedRoute, setRouteId }: DispatchDay) {
           { value: ALL_ROUTES_ID, label: `All · ${sumBy(routes, countJobs)}` },
           ...routes.map(route => ({
             value: route.id,
-            label: `${route.name} · ${countJobs(route)}`,
+            label: `${getShortName(route, routes)} · ${countJobs(route)}`,
           })),
         ]}
         value={selectedRoute?.id ?? ALL_ROUTES_ID}
@@ -114,11 +123,11 @@ function RouteStats({ shownRoutes, routeJobs }: DispatchDay) {
           tone: 'info',
         },
         {
-          label: routes.length > 1 ? 'Routes' : 'Route',
+          label: `${routes.length > 1 ? 'Routes' : 'Route'}, ${unit}`,
           value: formatDistance(
             sumBy(routes, route => computeItemsLengthNm(route.jobs)),
             unit,
-          ),
+          ).replace(` ${unit}`, ''),
           tone: 'success',
         },
       ]}

@@ -25,6 +25,19 @@ function listMapStops({ job, stops }: JobDetails): MapStop[] {
   }));
 }
 
+/** Nobody flies the unassigned jobs in order, so they get no line. */
+function buildAssigneeFeatures({ assigneeId, jobs }: DispatchRoute) {
+  const { polylines = [], ...features } = buildRouteFeatures(
+    jobs.flatMap(listMapStops),
+  );
+  return {
+    ...features,
+    polylines: assigneeId
+      ? polylines.map(line => ({ ...line, id: `${line.id}:${assigneeId}` }))
+      : [],
+  };
+}
+
 function buildDayFeatures(routes: readonly DispatchRoute[]) {
   const jobs = routes.flatMap(route => route.jobs);
   return mergeFeatures([
@@ -36,10 +49,7 @@ function buildDayFeatures(routes: readonly DispatchRoute[]) {
     buildHazardFeatures(
       getHazardRows(jobs.flatMap(details => details.hazards)).hazards,
     ),
-    ...routes.map(route => ({
-      ...buildRouteFeatures(route.jobs.flatMap(listMapStops)),
-      ...(route.assigneeId === null && { polylines: [] }),
-    })),
+    ...routes.map(buildAssigneeFeatures),
   ]);
 }
 

@@ -1,11 +1,11 @@
 import {
   formatAcres,
+  formatCount,
   formatProductSummary,
   isJobOpen,
   type JobDetails,
 } from '@swathline/domain';
 import { compact } from 'es-toolkit';
-import { summarizeLoadPlan } from '../jobEditor/LoadPreview';
 import {
   AppText,
   Button,
@@ -45,7 +45,7 @@ export function FocusedJobCard({ details, actions }: FocusedJobCardProps) {
               assignee?.name,
               formatAcres(acres),
               formatProductSummary(products),
-              summarizeLoadPlan(loadPlan, job.capacityUnit),
+              !loadPlan.problem && formatCount(loadPlan.loads.length, 'load'),
             ]).join(' · ')}
           </AppText>
         </Column>

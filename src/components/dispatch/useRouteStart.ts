@@ -20,7 +20,7 @@ export function useRouteStart() {
   const { ensurePermission } = usePermission('location');
   const ownPosition = useCoarseOwnPoint();
   const hints: Record<StartKind, string> = {
-    anyStop: 'Starts at whichever stop is best. Tap the map to start there.',
+    anyStop: 'Start from the best stop, or tap the map.',
     ownPosition: ownPosition
       ? 'Starts where you are now.'
       : 'Waiting for your position.',

@@ -28,7 +28,7 @@ export function CustomerStep({ form }: { form: JobForm }) {
         label="Customer address"
         autoCapitalize="words"
       />
-      <EqualColumns minColumnWidth={120}>
+      <EqualColumns minColumnWidth={200}>
         <FormTextInput control={control} name="crop" label="Crop" />
         <FormTextInput
           control={control}

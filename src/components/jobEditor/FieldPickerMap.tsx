@@ -10,6 +10,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { buildRouteFeatures, computeFitBounds, MapView } from '../map';
 import type { JobFields } from './useJobFields';
 
+/** Keeps the neighboring fields in reach of a tap. */
+const FIT_MARGIN_M = 2.5 * METERS_PER_MILE;
+
 export const FIELD_PICKER_HINT = 'Tap a field to add or remove it.';
 
 /** "2 fields · 310.50 ac" */
@@ -60,7 +63,7 @@ export function FieldPickerMap({
       features={[route]}
       fitBounds={
         fittedFields.length > 0
-          ? expandBounds(computeFitBounds(fittedFields), METERS_PER_MILE)
+          ? expandBounds(computeFitBounds(fittedFields), FIT_MARGIN_M)
           : null
       }
       fitLabel="Show the fields"
