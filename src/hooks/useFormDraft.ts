@@ -9,7 +9,7 @@ import { findDraft, type DraftKind } from '../repositories/draftRepository';
 import { DraftWriter } from '../services/DraftWriter';
 import { useLeaveGuard } from './useLeaveGuard';
 
-/** Holds only the changed values, so a restored draft does not undo what synced to the others meanwhile. */
+/** By default holds only the changed values, so a restored draft does not undo what synced to the others meanwhile. */
 const FORM_DRAFT: DraftKind<FieldValues> = {
   name: 'formDraft',
   schema: z.record(z.string(), z.unknown()),
@@ -22,6 +22,8 @@ const FORM_DRAFT: DraftKind<FieldValues> = {
 export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   draftKey: string,
+  /** "all" is for a new row whose initial values depend on where the form was opened. */
+  storedValues: 'changed' | 'all' = 'changed',
 ) {
   const { getValues, reset, subscribe } = form;
   const { database, adapters } = useMemberServices();
@@ -50,7 +52,8 @@ export function useFormDraft<Values extends FieldValues, Output>(
       const hasChanges = Object.keys(changes).length > 0;
       setHasUnsavedChanges(hasChanges);
       if (isRestored) {
-        void writer.writeValue(hasChanges ? changes : undefined);
+        const values = storedValues === 'all' ? getValues() : changes;
+        void writer.writeValue(hasChanges ? values : undefined);
       }
     }
 
@@ -90,6 +93,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
     initialValues,
     reset,
     showToast,
+    storedValues,
     subscribe,
     writer,
   ]);

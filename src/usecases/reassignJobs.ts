@@ -17,7 +17,7 @@ export function reassignJobs(
   return editJobPlans(context, jobIds, job => ({
     assigneeId: assignee?.id ?? null,
     ...(assignee &&
-      usesRigCapacity && {
+      (usesRigCapacity || job.capacity === null) && {
         capacity: getRigCapacity(assignee, job.capacityUnit) ?? job.capacity,
       }),
   }));

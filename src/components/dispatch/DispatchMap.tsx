@@ -1,7 +1,9 @@
 import { getHazardRows, isStopFlown, type JobDetails } from '@swathline/domain';
 import { useMemo } from 'react';
+import { useSharedPositions } from '../../hooks/useSharedPositions';
 import {
   buildBoundaryFeatures,
+  buildDriverFeatures,
   buildHazardFeatures,
   buildRouteFeatures,
   computeFitBounds,
@@ -61,6 +63,7 @@ interface DispatchMapProps {
 export function DispatchMap({ day, selection }: DispatchMapProps) {
   const { shownRoutes, listedJobs } = day;
   const { focusedJob, checkedJobs } = selection;
+  const { positions, serverTimeMs } = useSharedPositions();
   const dayFeatures = useMemo(
     () => buildDayFeatures(shownRoutes),
     [shownRoutes],
@@ -84,7 +87,11 @@ export function DispatchMap({ day, selection }: DispatchMapProps) {
 
   return (
     <MapView
-      features={[dayFeatures, ...selectedFeatures]}
+      features={[
+        dayFeatures,
+        ...selectedFeatures,
+        buildDriverFeatures(positions, serverTimeMs),
+      ]}
       fitBounds={fitBounds}
       fitKey={`${day.query.data?.date} ${day.selectedRoute?.id}`}
       fitLabel="Show the day"

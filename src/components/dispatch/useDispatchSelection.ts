@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { JobDetails } from '@swathline/domain';
 import { xor } from 'es-toolkit';
 import { useCallback, useState } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useJobActions } from './useJobActions';
 
@@ -12,6 +14,8 @@ export function useDispatchSelection(listedJobs: readonly JobDetails[]) {
   const actions = useJobActions(() => setCheckedIds(null));
   const { openMenu } = actions;
   const isChecking = checkedIds !== null;
+
+  useAndroidBack(() => setCheckedIds(null), useIsFocused() && isChecking);
 
   const toggleJob = useCallback(
     ({ job }: JobDetails) => setCheckedIds(ids => xor(ids ?? [], [job.id])),

@@ -52,7 +52,11 @@ function useJobEditor({ initialPlan, details, draftKey }: JobEditorFormProps) {
     useMemo(() => createJobFormSchema(locale), [locale]),
     createJobFormValues(initialPlan, locale),
   );
-  const { draftStatus, closeDraft } = useFormDraft(form, draftKey);
+  const { draftStatus, closeDraft } = useFormDraft(
+    form,
+    draftKey,
+    openedJob ? 'changed' : 'all',
+  );
   const [assigneeId, unit] = useWatch({
     control: form.control,
     name: ['assigneeId', 'capacityUnit'],

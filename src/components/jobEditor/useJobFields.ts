@@ -2,34 +2,22 @@ import { LIMITS } from '@swathline/domain';
 import { useWatch } from 'react-hook-form';
 import { useRows } from '../../hooks/useRow';
 import { useUseCase } from '../../hooks/useUseCase';
-import { findKnownFieldValues } from '../../repositories/customerRepository';
 import { useToast } from '../ui';
 import type { JobForm } from './jobFormSchema';
+import { fillKnownValues, replaceKnownValues } from './knownValues';
 
-export function useJobFields({ control, getValues, setValue }: JobForm) {
+export function useJobFields(form: JobForm) {
+  const { control, getValues, setValue } = form;
   const showToast = useToast();
   const fieldIds = useWatch({ control, name: 'fieldIds' });
   const fields = useRows('field', fieldIds);
 
-  const fillEmptyInputs = useUseCase(async ({ database }, fieldId: string) => {
-    const known = await findKnownFieldValues(
-      database,
-      fieldId,
-      getValues('date'),
-    );
-    if (!getValues('customer')) {
-      setValue('customer', known.customer);
-    }
-    if (
-      !getValues('customerAddress') &&
-      getValues('customer') === known.customer
-    ) {
-      setValue('customerAddress', known.customerAddress);
-    }
-    if (!getValues('crop')) {
-      setValue('crop', known.crop);
-    }
-  });
+  const fillInputs = useUseCase(({ database }, fieldId: string) =>
+    fillKnownValues(database, form, fieldId),
+  );
+  const replaceInputs = useUseCase(({ database }, fieldId: string) =>
+    replaceKnownValues(database, form, fieldId),
+  );
 
   function setFieldIds(ids: string[]) {
     setValue('fieldIds', ids, { shouldValidate: true });
@@ -44,7 +32,7 @@ export function useJobFields({ control, getValues, setValue }: JobForm) {
       });
     } else if (!ids.includes(fieldId)) {
       setFieldIds([...ids, fieldId]);
-      void fillEmptyInputs.run(fieldId);
+      void fillInputs.run(fieldId);
     }
   }
 
@@ -52,6 +40,7 @@ export function useJobFields({ control, getValues, setValue }: JobForm) {
     const ids = getValues('fieldIds');
     if (ids.includes(fieldId)) {
       setFieldIds(ids.filter(id => id !== fieldId));
+      void replaceInputs.run(fieldId);
     } else {
       addField(fieldId);
     }

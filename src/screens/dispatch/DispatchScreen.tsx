@@ -1,3 +1,4 @@
+import { formatCalendarDate } from '@swathline/domain';
 import { useState } from 'react';
 import {
   DayFooter,
@@ -29,6 +30,7 @@ export function DispatchScreen() {
   const [prefersMap, setPrefersMap] = useState(false);
   const { isChecking, checkedJobs, setCheckedIds } = selection;
   const areAllChecked = checkedJobs.length === day.listedJobs.length;
+  const showsMapOnly = prefersMap && !isTablet;
   const map = <DispatchMap day={day} selection={selection} />;
 
   const selectionProps = {
@@ -54,7 +56,9 @@ export function DispatchScreen() {
   };
   const dayProps = {
     title: 'Dispatch',
-    subtitle: operation.name,
+    subtitle: showsMapOnly
+      ? `${formatCalendarDate(day.date)} · ${day.selectedRoute?.name ?? 'All'}`
+      : operation.name,
     right: (
       <>
         <SyncBadge />
@@ -90,7 +94,7 @@ export function DispatchScreen() {
         >
           <QueryView query={day.query}>
             {() =>
-              prefersMap && !isTablet ? (
+              showsMapOnly ? (
                 map
               ) : (
                 <DispatchList day={day} selection={selection} />

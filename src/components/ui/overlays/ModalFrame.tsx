@@ -1,19 +1,8 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  type ReactNode,
-} from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { createThemedStyles, RADIUS, SIZES, SPACING } from '../../../theme';
 import { EntranceView } from './EntranceView';
 import { useRegisterModal } from './ModalHost';
@@ -31,26 +20,12 @@ interface ModalFrameProps {
 /** A modal panel that is open for as long as it is mounted. */
 export function ModalFrame(props: ModalFrameProps) {
   const registerModal = useRegisterModal();
-  const dismissModal = useEffectEvent(props.onDismiss);
+  useAndroidBack(props.onDismiss);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
     return registerModal();
   }, [registerModal]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        dismissModal();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Portal>
