@@ -30,6 +30,7 @@ test('acceptance 2: a job sent with a drawn field, a product and a capacity reac
   await pressButton(page, 'Save product');
 
   await page.getByRole('textbox', { name: 'Capacity, gal' }).fill('100');
+  await expect(page.getByText(/^1 × \d\d\.\d gal$/)).toBeVisible();
   await pressButton(page, 'Assignee: Unassigned');
   await pressButton(page, /^Sam Reyes/);
   await pressButton(page, 'Send');

@@ -1,57 +1,43 @@
-import { getHazardRows, isStopFlown, type JobDetails } from '@swathline/domain';
+import type { JobDetails } from '@swathline/domain';
 import { useMemo } from 'react';
 import { useSharedPositions } from '../../hooks/useSharedPositions';
 import {
-  buildBoundaryFeatures,
   buildDriverFeatures,
-  buildHazardFeatures,
   buildRouteFeatures,
   computeFitBounds,
   MapView,
-  mergeFeatures,
-  type MapStop,
 } from '../map';
-import { JOB_STATUS_TONES } from '../ui';
+import { buildDayScene, getStopTone } from '../routeMap/buildDayScene';
+import { getStopId, type Route } from '../routeMap/listRoutes';
 import type { DispatchRoute } from './dispatchRoutes';
 import { FocusedJobCard } from './FocusedJobCard';
 import type { DispatchDay } from './useDispatchDay';
 import type { DispatchSelection } from './useDispatchSelection';
 
-function listMapStops({ job, stops }: JobDetails): MapStop[] {
-  return stops.map((stop, index) => ({
-    id: `${job.id}:${stop.field.id}`,
-    field: stop.field,
-    stopNumber: stop.stopNumber ?? index + 1,
-    tone: JOB_STATUS_TONES[job.status],
-    isCompleted: isStopFlown(stop),
-  }));
-}
-
-/** Nobody flies the unassigned jobs in order, so they get no line. */
-function buildAssigneeFeatures({ assigneeId, jobs }: DispatchRoute) {
-  const { polylines = [], ...features } = buildRouteFeatures(
-    jobs.flatMap(listMapStops),
+function createMapRoute(
+  jobs: JobDetails[],
+  title = '',
+  isEarlier = false,
+): Route {
+  const stops = jobs.flatMap(details =>
+    details.stops.map(stop => ({
+      ...stop,
+      ...(isEarlier && { stopNumber: undefined }),
+      id: getStopId(details.job.id, stop.field.id),
+      details,
+      routeTitle: title,
+    })),
   );
-  return {
-    ...features,
-    polylines: assigneeId
-      ? polylines.map(line => ({ ...line, id: `${line.id}:${assigneeId}` }))
-      : [],
-  };
+  return { title, isEarlier, stops };
 }
 
-function buildDayFeatures(routes: readonly DispatchRoute[]) {
-  const jobs = routes.flatMap(route => route.jobs);
-  return mergeFeatures([
-    buildBoundaryFeatures(
-      routes
-        .flatMap(route => route.earlierJobs)
-        .flatMap(details => details.fields),
-    ),
-    buildHazardFeatures(
-      getHazardRows(jobs.flatMap(details => details.hazards)).hazards,
-    ),
-    ...routes.map(buildAssigneeFeatures),
+/** Nobody flies the unassigned jobs in order, so no line joins them. */
+function listMapRoutes(routes: readonly DispatchRoute[]): Route[] {
+  return routes.flatMap(({ assigneeId, name, jobs, earlierJobs }) => [
+    ...(assigneeId
+      ? [createMapRoute(jobs, routes.length > 1 ? name : '')]
+      : jobs.map(details => createMapRoute([details]))),
+    ...earlierJobs.map(details => createMapRoute([details], '', true)),
   ]);
 }
 
@@ -63,18 +49,24 @@ interface DispatchMapProps {
 export function DispatchMap({ day, selection }: DispatchMapProps) {
   const { shownRoutes, listedJobs } = day;
   const { focusedJob, checkedJobs } = selection;
-  const { positions, serverTimeMs } = useSharedPositions();
+  const { drivers, serverTimeMs } = useSharedPositions();
+  const mapRoutes = useMemo(() => listMapRoutes(shownRoutes), [shownRoutes]);
   const dayFeatures = useMemo(
-    () => buildDayFeatures(shownRoutes),
-    [shownRoutes],
+    () => buildDayScene(mapRoutes, undefined),
+    [mapRoutes],
   );
   const fitBounds = useMemo(() => {
     const fields = listedJobs.flatMap(details => details.fields);
     return fields.length > 0 ? computeFitBounds(fields) : null;
   }, [listedJobs]);
-  const selectedFeatures = (focusedJob ? [focusedJob] : checkedJobs)
-    .flatMap(listMapStops)
-    .map(stop => buildRouteFeatures([stop], stop.id));
+  const selectedFeatures = mapRoutes
+    .flatMap(route => route.stops)
+    .filter(
+      ({ details }) => details === focusedJob || checkedJobs.includes(details),
+    )
+    .map(stop =>
+      buildRouteFeatures([{ ...stop, tone: getStopTone(stop) }], stop.id),
+    );
 
   function pressMatchingJob(isMatch: (details: JobDetails) => boolean) {
     const details = day.routeJobs.find(isMatch) ?? listedJobs.find(isMatch);
@@ -90,7 +82,7 @@ export function DispatchMap({ day, selection }: DispatchMapProps) {
       features={[
         dayFeatures,
         ...selectedFeatures,
-        buildDriverFeatures(positions, serverTimeMs),
+        buildDriverFeatures(drivers, serverTimeMs),
       ]}
       fitBounds={fitBounds}
       fitKey={`${day.query.data?.date} ${day.selectedRoute?.id}`}

@@ -96,7 +96,12 @@ export function JobEditorForm(props: JobEditorFormProps) {
         <Screen
           title={props.details ? 'Edit job' : 'New job'}
           subtitle={loadSummary ?? props.details?.title}
-          right={<DraftStatusLabel status={editor.draftStatus} />}
+          right={
+            <DraftStatusLabel
+              status={editor.draftStatus}
+              savedLabel="Kept on this device"
+            />
+          }
           footer={
             <>
               {!isSent && (

@@ -69,7 +69,7 @@ export function ReorderHandle({
       role="button"
       aria-label={`Reorder ${name}`}
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={openMenu}
+      onAccessibilityAction={() => void openMenu()}
       style={styles.handle}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

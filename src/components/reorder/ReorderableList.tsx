@@ -24,6 +24,9 @@ import {
 } from './DragController';
 import { getShiftDirection } from './reorderMath';
 
+/** In viewport heights. */
+const MIN_WINDOW_SIZE = 9;
+
 interface KeyedRow {
   key: string;
 }
@@ -56,6 +59,14 @@ export function ReorderableList<Row extends KeyedRow>({
   const { viewport } = controller;
   const isDragging = useStore(controller.store, ({ drag }) => drag !== null);
 
+  // The dragged row must stay mounted and attached, so the window grows with its distance.
+  const windowSize = useStore(
+    controller.store,
+    ({ drag }) =>
+      MIN_WINDOW_SIZE +
+      (drag ? 4 * Math.floor(Math.abs(drag.toIndex - drag.fromIndex) / 4) : 0),
+  );
+
   // A drag ends in the render that shows its saved order, or any other new order.
   const orderKey = rows.map(row => row.key).join();
   useLayoutEffect(() => () => controller.resetDrag(), [controller, orderKey]);
@@ -80,8 +91,7 @@ export function ReorderableList<Row extends KeyedRow>({
           ListFooterComponent={<Column>{footer}</Column>}
           ListEmptyComponent={emptyState}
           contentContainerStyle={contentStyle}
-          // The dragged row must stay mounted and attached, however far the list scrolls.
-          windowSize={isDragging ? Math.max(9, rows.length) : 9}
+          windowSize={windowSize}
           removeClippedSubviews={false}
           scrollEnabled={!isDragging}
           scrollEventThrottle={16}

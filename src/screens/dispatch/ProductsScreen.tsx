@@ -56,7 +56,7 @@ export function ProductsScreen({ navigation }: MemberScreenProps<'Products'>) {
                 title={product.name}
                 subtitle={describeProduct(product)}
                 caption={describeProductLabel(product)}
-                badge={
+                meta={
                   product.isRestrictedUse && (
                     <StatusPill label="Restricted" tone="danger" />
                   )

@@ -126,7 +126,7 @@ describe('dispatch', () => {
     await expectTexts('5 × 90.0 gal', 'Water 2 gal/ac · Total 3 gal/ac');
     await pressControl('Total spray', 'radio');
 
-    await expectTexts('3 × 100.0 gal', 'Draft saved');
+    await expectTexts('3 × 100.0 gal', 'Kept on this device');
 
     await device.waitUntilIdle();
     device.killApp();
