@@ -1,4 +1,3 @@
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { CockpitShareButton } from '../cockpit/CockpitShareButton';
 import { ReorderableList } from '../reorder/ReorderableList';
 import { useUnsentChanges } from '../sync/useUnsentChanges';
@@ -17,7 +16,6 @@ interface DispatchListProps {
 
 export function DispatchList({ day, selection }: DispatchListProps) {
   const { isChecking, checkedJobs, focusedJob } = selection;
-  const isDownloaded = useSyncStatus(status => status.isFirstDownloadDone);
   const { data: changes = [] } = useUnsentChanges();
 
   function renderRow(row: DispatchRow) {
@@ -48,7 +46,7 @@ export function DispatchList({ day, selection }: DispatchListProps) {
       header={<DispatchHeader day={day} selection={selection} />}
       footer={!isChecking && <CockpitShareButton jobs={day.routeJobs} />}
       emptyState={
-        isDownloaded ? (
+        day.query.data?.isDownloaded ? (
           <EmptyState
             icon="send-outline"
             title="Nothing planned for this day"
