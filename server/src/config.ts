@@ -46,6 +46,7 @@ const serverVariablesSchema = databaseVariablesSchema.extend({
   MEDIA_DIRECTORY: z.string('must be the path of the directory for photos'),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(8080),
+  SYNC_PAGE_ROWS: createIntegerSchema(1, 10_000).default(2000),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(/\s*,\s*/))
@@ -96,6 +97,7 @@ export function parseConfig(environment: Environment) {
     mediaDirectory: resolve(variables.MEDIA_DIRECTORY),
     host: variables.HOST,
     port: variables.PORT,
+    syncPageRowLimit: variables.SYNC_PAGE_ROWS,
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
     tiles: readTileSettings(environment),

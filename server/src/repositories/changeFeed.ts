@@ -19,7 +19,6 @@ export interface FeedPage extends FeedSnapshot {
   nextSequence: number | null;
 }
 
-export const PAGE_ROW_LIMIT = 2000;
 /** Uncompressed. The row that crosses this limit is the page's last. */
 export const PAGE_BYTE_LIMIT = 1_500_000;
 const ACTIVE_JOB_LIMIT = 500;
@@ -51,6 +50,7 @@ async function readSingleRow<Row>(
 export function readChangePage(
   database: Database,
   scope: FeedScope,
+  rowLimit: number,
   afterSequence: number,
   untilSequence: number = Number.MAX_SAFE_INTEGER,
 ): Promise<FeedPage> {
@@ -59,13 +59,13 @@ export function readChangePage(
     sql<FeedPage>`
       with candidates as (
         select change_sequence,
-          row_number() over earlier <= ${PAGE_ROW_LIMIT}
+          row_number() over earlier <= ${rowLimit}
             and sum(byte_length) over earlier - byte_length < ${PAGE_BYTE_LIMIT} as fits
         from (
           select change_sequence, byte_length from entities
           where ${matchScope(scope)}
             and change_sequence > ${afterSequence} and change_sequence <= ${untilSequence}
-          order by change_sequence limit ${PAGE_ROW_LIMIT + 1}
+          order by change_sequence limit ${rowLimit + 1}
         ) as changes
         window earlier as (order by change_sequence rows unbounded preceding)
       ), page as (

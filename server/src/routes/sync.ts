@@ -40,7 +40,7 @@ export const syncRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     async ({ session, query }, reply) =>
-      sendJsonText(reply, await pullChanges(context.database, session, query)),
+      sendJsonText(reply, await pullChanges(context, session, query)),
   );
 
   app.post(

@@ -6,6 +6,7 @@ import {
   type PullQuery,
   type PullResponse,
 } from '@swathline/domain';
+import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import {
   readActiveRows,
@@ -57,6 +58,7 @@ async function pullActiveRows(
 async function pullPage(
   database: Database,
   session: Session,
+  rowLimit: number,
   { afterSequence = 0, untilSequence }: Partial<SyncCursor> = {},
 ): Promise<PullPage> {
   const { rowsJson, lastWrite, nextSequence } =
@@ -65,6 +67,7 @@ async function pullPage(
       : await readChangePage(
           database,
           getFeedScope(session),
+          rowLimit,
           afterSequence,
           untilSequence,
         );
@@ -86,7 +89,7 @@ async function pullPage(
 
 /** Returns a serialized PullResponse; the rows pass from PostgreSQL to the response unparsed. */
 export async function pullChanges(
-  database: Database,
+  { database, config }: ServerContext,
   session: Session,
   { since, scope, lastWrite, otherWrites }: PullQuery,
 ): Promise<string> {
@@ -104,7 +107,7 @@ export async function pullChanges(
   }
   const { rowsJson, ...page } = scope
     ? await pullActiveRows(database, session)
-    : await pullPage(database, session, cursor);
+    : await pullPage(database, session, config.syncPageRowLimit, cursor);
   const envelopeJson = JSON.stringify({ ...page, serverTime: Date.now() });
   return `${envelopeJson.slice(0, -1)},"rows":${rowsJson}}`;
 }
