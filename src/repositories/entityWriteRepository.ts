@@ -121,3 +121,14 @@ export async function deleteRowsBeforeGeneration(
     transaction.markChanged(entity);
   }
 }
+
+/** Deletes the jobs that the server has not reported as sent; the caller replays pending mutations. */
+export async function deleteDispatcherOnlyRows(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM jobs WHERE (status IN ('draft', 'cancelled') OR server_data IS NOT NULL)
+     AND json_extract(coalesce(server_data, data), '$.sentAt') IS NULL`,
+  );
+  transaction.markChanged('job');
+}

@@ -51,6 +51,19 @@ export function listEntriesOfRow(
   ]);
 }
 
+/** The greatest merge timestamp of the row's unsent entries, or 0. */
+export async function findLatestUnsentTime(
+  executor: SqlExecutor,
+  entityId: string,
+): Promise<number> {
+  const [row] = await executor.execute<{ timeMs: number | null }>(
+    `SELECT max(created_at) AS timeMs FROM outbox_items INDEXED BY outbox_items_by_row
+     WHERE entity_id = ? AND ${IS_UNSENT}`,
+    [entityId],
+  );
+  return row?.timeMs ?? 0;
+}
+
 export function listUnsentRowEntries(
   executor: SqlExecutor,
   replayGroupIds: readonly string[],
@@ -72,14 +85,14 @@ export async function listUnsentReplayGroupIds(
   return rows.map(row => row.id);
 }
 
-/** Includes entries rejected after a restore: another device may since have re-sent what they need. */
+/** Includes entries refused after a restore: another device may since have re-sent what they need. */
 export function listPushableEntries(
   executor: SqlExecutor,
 ): Promise<RowEntry[]> {
   return selectEntries(
     executor,
     `${UNSENT_ITEMS} AND kind = 'row'
-     AND (state IN ('pending', 'failed') OR (state = 'rejected' AND acknowledged_at IS NOT NULL))`,
+     AND (state IN ('pending', 'failed') OR acknowledged_at IS NOT NULL)`,
   );
 }
 

@@ -68,6 +68,20 @@ export function setDeliveryStatus(
   );
 }
 
+/** Clamps future merge timestamps as the server did. Sent again after a restore, they would otherwise beat later edits. */
+export function clampMutationTimes(
+  transaction: Transaction,
+  ids: readonly string[],
+  serverTimeMs: number,
+): Promise<void> {
+  return writeOutbox(
+    transaction,
+    `UPDATE outbox_items SET created_at = ?, content = json_set(content, '$.createdAt', CAST(? AS INTEGER))
+     WHERE id ${IN_JSON_ARRAY} AND created_at > ?`,
+    [serverTimeMs, serverTimeMs, JSON.stringify(ids), serverTimeMs],
+  );
+}
+
 export function acknowledgeEntries(
   transaction: Transaction,
   ids: readonly string[],
@@ -112,14 +126,14 @@ export function requeueAcknowledgedEntries(
   );
 }
 
-/** Schedules one more attempt for the mutations that a restored server has rejected. */
+/** Schedules one more attempt for the mutations that a restored server has refused. */
 export function scheduleRejectedRequeuedEntries(
   transaction: Transaction,
 ): Promise<void> {
   return writeOutbox(
     transaction,
     `UPDATE outbox_items INDEXED BY unsent_items_by_kind SET next_attempt_at = 0
-     WHERE ${IS_UNSENT} AND kind = 'row' AND state = 'rejected' AND acknowledged_at IS NOT NULL`,
+     WHERE ${IS_UNSENT} AND kind = 'row' AND state IN ('rejected', 'conflict') AND acknowledged_at IS NOT NULL`,
   );
 }
 

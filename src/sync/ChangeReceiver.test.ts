@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import { createGate } from '../../test/adapters';
 import { sendTestJob } from '../../test/adapters/workflows';
@@ -62,4 +63,42 @@ test('after a failed push registration a sent job still arrives, with a notifica
   expect(pilot.system.loggedErrors.splice(0)).toMatchObject([
     { message: 'push registration failed' },
   ]);
+});
+
+test.each([
+  ['sessionExpired', 'connected'],
+  ['sessionExpired', 'blocked'],
+  ['memberRemoved', 'blocked'],
+])(
+  'notices %s without a changed event while the socket is %s',
+  async (reason, socketState) => {
+    const { server, pilot } = await startCrew();
+    pilot.network.setSocketBlocked(socketState === 'blocked');
+    await pilot.waitUntilIdle();
+    if (reason === 'sessionExpired') {
+      server.revokeSessions(pilot.account.email);
+    } else {
+      server.updateMember(pilot.account.email, { isRemoved: true });
+    }
+    await pilot.advanceTime(socketState === 'blocked' ? 10_000 : 0);
+    expect(pilot.session).toMatchObject({ status: 'signedOut', reason });
+  },
+);
+
+test('opens a new socket each minute after a disconnect by the server and a refused handshake', async () => {
+  const { server, pilot } = await startCrew();
+  const connectSocket = vi.spyOn(server, 'connectSocket');
+  await pilot.restartApp();
+  await pilot.waitUntilIdle();
+  connectSocket.mock.lastCall?.[1].connectionChanged(false);
+  connectSocket.mockImplementationOnce(() => noop);
+  await pilot.waitUntilIdle();
+
+  const states: boolean[] = [];
+  for (let pollIndex = 0; pollIndex < 12; pollIndex++) {
+    await pilot.advanceTime(10_000);
+    states.push(pilot.syncStatus.isSocketConnected);
+  }
+  expect(states).toEqual([...Array(11).fill(false), true]);
+  expect(connectSocket).toHaveBeenCalledTimes(3);
 });

@@ -17,6 +17,7 @@ import type {
   FileAttachment,
   NewOutboxEntry,
 } from '../repositories/outboxEntry';
+import { findLatestUnsentTime } from '../repositories/outboxRepository';
 import {
   insertEntry,
   setDeliveryStatus,
@@ -73,13 +74,21 @@ async function createMutation(
   current: Entity | undefined,
   serverTimeMs: number,
 ): Promise<Mutation> {
+  // The visible row lacks the edits that wait to be sent again after a restore.
+  const latestUnsentTimeMs = await findLatestUnsentTime(
+    transaction,
+    input.entityId,
+  );
   const mutation: Mutation = {
     id: createUuid(),
     entity: input.entity,
     entityId: input.entityId,
     op: input.op,
     payload: input.op === 'upsert' ? input.payload : {},
-    createdAt: getMergeTimestamp(serverTimeMs, current),
+    createdAt: getMergeTimestamp(
+      Math.max(serverTimeMs, latestUnsentTimeMs + 1),
+      current,
+    ),
   };
   return current && 'version' in current && isVersionedMutation(mutation)
     ? {

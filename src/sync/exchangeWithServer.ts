@@ -1,6 +1,8 @@
 import {
   ENTITY_NAMES,
   getWriteSequence,
+  isDispatcher,
+  isDispatcherOnlyRow,
   type RowSet,
   type SyncResponse,
 } from '@swathline/domain';
@@ -12,6 +14,7 @@ import {
   updateCheckpoint,
   type SyncCheckpoint,
 } from '../repositories/checkpointRepository';
+import { getRowById } from '../repositories/entityRepository';
 import { putServerRows } from '../repositories/entityWriteRepository';
 import { listUnsentReplayGroupIds } from '../repositories/outboxRepository';
 import {
@@ -56,6 +59,22 @@ async function acknowledgeStoredFiles(
   if (ids.length > 0) {
     await acknowledgeFilesOfRows(transaction, ids, serverTime);
   }
+}
+
+/** Omits the jobs that the member has lost the permission to read since the server wrote `response`. */
+async function selectReadableRows(
+  transaction: Transaction,
+  memberId: string,
+  { rows, lastWrite }: SyncResponse,
+): Promise<RowSet> {
+  if (!rows.job?.some(isDispatcherOnlyRow)) {
+    return rows;
+  }
+  const member = await getRowById(transaction, 'member', memberId);
+  return isDispatcher(member) ||
+    member.changeSequence <= getWriteSequence(lastWrite)
+    ? rows
+    : { ...rows, job: rows.job.filter(job => !isDispatcherOnlyRow(job)) };
 }
 
 /** The response proves that `received` follows `sent`, and nothing about a write stored since the request began. */
@@ -140,7 +159,16 @@ export async function exchangeWithServer<Response extends SyncResponse>(
       transaction,
       response.rows,
     );
-    await putServerRows(transaction, response.rows, generation);
+    // Once a generation has a cursor, a change of permission starts the next one.
+    const hasOverlappedFirstPull =
+      latest.liveCursor === null && checkpoint.liveCursor !== null;
+    await putServerRows(
+      transaction,
+      hasOverlappedFirstPull
+        ? await selectReadableRows(transaction, memberId, response)
+        : response.rows,
+      generation,
+    );
     await acknowledgeStoredFiles(transaction, response);
     await updateCheckpoint(transaction, {
       serverOffsetMs,

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createGate, dropRequest } from '../../test/adapters';
 import { saveTestRecord, sendTestJob } from '../../test/adapters/workflows';
 import {
@@ -10,6 +10,7 @@ import {
 import { startCrew } from '../../test/inMemoryServer/startCrew';
 import { findAllRows } from '../repositories/entityRepository';
 import { getMemberDirectory } from '../services/memberPaths';
+import { restartDownload } from './fullDownload';
 
 const DAY_MS = 86_400_000;
 
@@ -182,3 +183,40 @@ test('a role change downloads everything again, and deletes draft jobs only afte
   await pilot.advanceTime(10_000);
   expect(await listStatuses()).toEqual(['sent']);
 });
+
+test.each(['before', 'after'])(
+  'a draft job whose push response arrives %s the download of a demoted dispatcher is deleted',
+  async order => {
+    const { server, pilot } = await startCrew();
+    const { email } = pilot.account;
+    server.updateMember(email, { canDispatch: true });
+    await pilot.waitUntilIdle();
+    const pullGate = createGate('request');
+    const pushGate = createGate('response');
+    pilot.network.injectFault(pushGate.fault, { route: 'POST', count: 1 });
+    pilot.network.injectFault((request, forward) =>
+      request.query.scope ? pullGate.fault(request, forward) : forward(request),
+    );
+    await pilot.member.database.runTransaction(restartDownload);
+    await pilot.member.commitMutation(buildUpsert('job', buildJobPlan()));
+    await Promise.all([pullGate.reached, pushGate.reached]);
+    server.updateMember(email, { canDispatch: false });
+
+    (order === 'before' ? pushGate : pullGate).release();
+    await vi.waitFor(
+      () =>
+        expect(pilot.syncStatus).toMatchObject(
+          order === 'before'
+            ? { pendingCount: 0 }
+            : { isDownloadComplete: true },
+        ),
+      30_000,
+    );
+    pushGate.release();
+    pullGate.release();
+    await pilot.waitUntilIdle();
+    expect(await findAllRows(pilot.member.database, 'job')).toMatchObject([
+      { status: 'sent' },
+    ]);
+  },
+);

@@ -1,9 +1,14 @@
+import { isDispatcher } from '@swathline/domain';
 import type { Transaction } from '../database/types';
 import {
   getCheckpoint,
   updateCheckpoint,
 } from '../repositories/checkpointRepository';
-import { deleteRowsBeforeGeneration } from '../repositories/entityWriteRepository';
+import { getRowById } from '../repositories/entityRepository';
+import {
+  deleteDispatcherOnlyRows,
+  deleteRowsBeforeGeneration,
+} from '../repositories/entityWriteRepository';
 import { listUnsentReplayGroupIds } from '../repositories/outboxRepository';
 import { rebuildVisibleRows } from './rebuildVisibleRows';
 
@@ -28,6 +33,10 @@ export async function deleteStaleRows(
 ): Promise<void> {
   const { generation } = await getCheckpoint(transaction);
   await deleteRowsBeforeGeneration(transaction, generation, memberId);
+  // A push response can have stored such rows before this generation had a cursor to expire.
+  if (!isDispatcher(await getRowById(transaction, 'member', memberId))) {
+    await deleteDispatcherOnlyRows(transaction);
+  }
   await rebuildVisibleRows(
     transaction,
     memberId,

@@ -10,6 +10,7 @@ import type { RowEntry } from '../repositories/outboxEntry';
 import { listPushableEntries } from '../repositories/outboxRepository';
 import {
   acknowledgeEntries,
+  clampMutationTimes,
   deleteEntries,
   scheduleRejectedRequeuedEntries,
   setDeliveryStatus,
@@ -68,6 +69,11 @@ async function storeResults(
   batch: readonly RowEntry[],
   { results, serverTime, lastWrite }: PushResponse,
 ): Promise<void> {
+  await clampMutationTimes(
+    transaction,
+    results.map(result => result.id),
+    serverTime,
+  );
   await acknowledgeEntries(
     transaction,
     results

@@ -16,16 +16,18 @@ function hasOnlyOwnEdits(
   current: RowVersion,
   ownEdits: Mutation[],
 ): boolean {
-  if (opened.versionItemId === current.versionItemId) {
-    return opened.versionItemId !== null || opened.version === current.version;
+  let base: Partial<RowVersion> = current;
+  for (const edit of [...ownEdits].reverse()) {
+    if (edit.id === base.versionItemId && edit.id !== opened.versionItemId) {
+      base = {
+        version: edit.baseVersion,
+        versionItemId: edit.baseItemId ?? null,
+      };
+    }
   }
-  const firstEdit =
-    ownEdits[ownEdits.length - (current.version - opened.version)];
   return (
-    firstEdit !== undefined &&
-    ownEdits[ownEdits.length - 1]?.id === current.versionItemId &&
-    (firstEdit.baseItemId === opened.versionItemId ||
-      firstEdit.baseVersion === opened.version)
+    base.versionItemId === opened.versionItemId &&
+    (opened.versionItemId !== null || base.version === opened.version)
   );
 }
 
@@ -42,22 +44,13 @@ export async function resolveMutationBase(
       entry.state !== 'conflict' &&
       isVersionedMutation(entry.content),
   );
-  if (
-    !hasOnlyOwnEdits(
-      opened,
-      current,
-      ownEntries.map(entry => entry.content),
-    )
-  ) {
-    return opened.versionItemId === null
-      ? { baseVersion: opened.version }
-      : { baseItemId: opened.versionItemId };
-  }
-  const baseEntry = ownEntries.find(
-    entry =>
-      entry.id === current.versionItemId && entry.state !== 'acknowledged',
-  );
-  return baseEntry
-    ? { baseItemId: baseEntry.id }
-    : { baseVersion: current.version };
+  const ownEdits = ownEntries.map(entry => entry.content);
+  const { version, versionItemId } = hasOnlyOwnEdits(opened, current, ownEdits)
+    ? current
+    : opened;
+  // After a server restore, different edits can have the same version number.
+  return {
+    baseVersion: version,
+    ...(versionItemId !== null && { baseItemId: versionItemId }),
+  };
 }

@@ -17,7 +17,7 @@ export const mutationSchema = z.object({
   createdAt: timestampSchema,
   /** The row's `version` that the author edited. */
   baseVersion: counterSchema.optional(),
-  /** The author's earlier item that this edit builds on; satisfies the version check if it made the current version. */
+  /** The `versionItemId` that the author edited. When given, that item must have made the current version. */
   baseItemId: idSchema.optional(),
 });
 export type Mutation = z.infer<typeof mutationSchema>;

@@ -90,11 +90,12 @@ function mergeChange(change: Change<MutableEntityName>): MutableRow {
 
 function isBaseOutdated(
   current: VersionedRow,
-  { baseVersion = 0, baseItemId }: Mutation,
+  { baseVersion, baseItemId }: Mutation,
 ): boolean {
   return baseItemId === undefined
-    ? current.version > baseVersion
-    : current.versionItemId !== baseItemId;
+    ? current.version > (baseVersion ?? 0)
+    : current.versionItemId !== baseItemId ||
+        current.version > (baseVersion ?? Infinity);
 }
 
 const omitVersion = (row: object) =>
@@ -114,7 +115,9 @@ function applyChange(change: Change<MutableEntityName>): MutationResult {
     isBaseOutdated(current, mutation)
   ) {
     // An outdated edit whose values the row already has loses nothing, so it is not a conflict.
-    return isEqual(omitVersion(row), omitVersion(current))
+    // That does not hold while its base can still arrive, as after a server restore.
+    return current.version >= (mutation.baseVersion ?? 0) &&
+      isEqual(omitVersion(row), omitVersion(current))
       ? { status: 'applied', row: current }
       : { status: 'conflict' };
   }

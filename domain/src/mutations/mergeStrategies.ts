@@ -32,7 +32,7 @@ export function getVersionedProperties(
   const { mutation, actor, current } = change;
   return {
     ...getSyncedProperties(change),
-    // baseVersion exceeds the stored version only after a server restore.
+    // baseVersion exceeds the stored version when the device replayed an edit that the server had already applied.
     version:
       Math.max(
         current?.version ?? 0,
