@@ -5,6 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { v4 as createUuid } from 'uuid';
 import type { KeyValueStorage } from '../../src/device';
 import type { AppProcess } from './AppProcess';
+import type { SqlConnection } from './SqlConnection';
 
 /** `target` is the SQL statement, the FileStorage path or the storage key. */
 export interface DiskWrite {
@@ -19,6 +20,8 @@ export class TestDisk {
   readonly preferenceItems = new Map<string, string>();
   /** The files of the app package, by asset path. */
   readonly bundledAssets = new Map<string, Uint8Array>();
+  /** When set, SQLite databases live here, by file name, instead of in files. */
+  memoryDatabases: Map<string, SqlConnection> | null = null;
   /** At 0, every write fails. */
   freeByteCount = 32e9;
   /** Runs before each write. It can throw to fail the write, or kill the device. */

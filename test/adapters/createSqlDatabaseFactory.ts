@@ -1,12 +1,26 @@
 import { join } from 'node:path';
-import { memoize } from 'es-toolkit';
-import Database from 'libsql';
-import type { SqlDatabaseFactory, SqlRow } from '../../src/device';
+import type { SqlDatabaseFactory } from '../../src/device';
 import type { AppProcess } from './AppProcess';
+import { SqlConnection } from './SqlConnection';
 import { createParentDirectory, type TestDisk } from './TestDisk';
 
 const isSqlValue = (value: unknown) =>
   value === null || typeof value === 'string' || Number.isFinite(value);
+
+function openConnection(
+  { memoryDatabases, rootDirectory }: TestDisk,
+  fileName: string,
+): SqlConnection {
+  if (!memoryDatabases) {
+    return new SqlConnection(
+      createParentDirectory(join(rootDirectory, 'databases', fileName)),
+    );
+  }
+  const connection =
+    memoryDatabases.get(fileName) ?? new SqlConnection(':memory:');
+  memoryDatabases.set(fileName, connection);
+  return connection;
+}
 
 export function createSqlDatabaseFactory(
   disk: TestDisk,
@@ -14,22 +28,20 @@ export function createSqlDatabaseFactory(
 ): SqlDatabaseFactory {
   return async fileName => {
     appProcess.assertAlive();
-    const connection = new Database(
-      createParentDirectory(join(disk.rootDirectory, 'databases', fileName)),
-    );
-    const prepareStatement = memoize((sql: string) => connection.prepare(sql));
+    const connection = openConnection(disk, fileName);
+    let isOpen = true;
     const closeConnection = appProcess.addCleanup(() => {
+      isOpen = false;
       // libsql keeps the write lock until its statements are garbage-collected.
-      if (connection.inTransaction) {
-        connection.exec('ROLLBACK');
+      connection.rollBackTransaction();
+      if (!disk.memoryDatabases) {
+        connection.close();
       }
-      prepareStatement.cache.clear();
-      connection.close();
     });
     return {
       async execute(sql, parameters = []) {
         appProcess.assertAlive();
-        if (!connection.open) {
+        if (!isOpen) {
           throw new Error(`connection is closed: ${fileName}`);
         }
         if (!parameters.every(isSqlValue)) {
@@ -40,7 +52,7 @@ export function createSqlDatabaseFactory(
         if (!/^\s*(SELECT|ROLLBACK|PRAGMA)/i.test(sql)) {
           disk.beginWrite(appProcess, { kind: 'sql', target: sql });
         }
-        return prepareStatement(sql).all([...parameters]) as SqlRow[];
+        return connection.execute(sql, parameters);
       },
       close: async () => closeConnection(),
     };
