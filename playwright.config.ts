@@ -19,6 +19,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-background-networking',
+        '--disable-gpu',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
     },
