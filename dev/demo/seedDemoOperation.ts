@@ -9,6 +9,7 @@ import type { SeedContext } from './SeedContext';
 import { seedDemoCatalog } from './seedDemoCatalog';
 import { seedDemoJobs } from './seedDemoJobs';
 import { seedDemoMembers } from './seedDemoMembers';
+import { seedDemoObstacles } from './seedDemoObstacles';
 
 const DRIVER_POSITION = convertGridToLonLat([2, 1.4]);
 const PUSHED_FIELD_NAME = 'West Pivot';
@@ -48,6 +49,7 @@ export async function seedDemoOperation(
       findEntities(server.context.database, operation.id, entity),
   };
   await seedDemoCatalog(context);
+  await seedDemoObstacles(server.context, context);
   await seedDemoJobs(context);
   const [lon, lat] = DRIVER_POSITION;
   await crew.driver.api.post('/positions', { lon, lat, heading: 0, at: nowMs });

@@ -5,6 +5,7 @@ import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
 import { JobEditorScreen } from '../screens/dispatch/JobEditorScreen';
 import { ProductEditorScreen } from '../screens/dispatch/ProductEditorScreen';
 import { ProductsScreen } from '../screens/dispatch/ProductsScreen';
+import { FieldImportScreen } from '../screens/fieldImport/FieldImportScreen';
 import { FieldDetailScreen } from '../screens/fields/FieldDetailScreen';
 import { FieldEditorScreen } from '../screens/fields/FieldEditorScreen';
 import { FieldsScreen } from '../screens/fields/FieldsScreen';
@@ -47,6 +48,7 @@ export const STACK_SCREENS: {
   DeviceStatus: DeviceStatusScreen,
   FieldDetail: FieldDetailScreen,
   FieldEditor: FieldEditorScreen,
+  FieldImport: FieldImportScreen,
   JobDetail: JobDetailScreen,
   JobEditor: JobEditorScreen,
   MixAndLoads: MixAndLoadsScreen,

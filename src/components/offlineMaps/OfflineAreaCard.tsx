@@ -1,19 +1,18 @@
 import { formatByteCount } from '@swathline/domain';
 import { compact } from 'es-toolkit';
-import { View } from 'react-native';
 import { useMemberServices } from '../../context/SessionContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type {
   AreaProgress,
   DownloadBlocker,
 } from '../../services/tiles/tileState';
-import { createThemedStyles, RADIUS, useTheme } from '../../theme';
 import {
   AppText,
   Button,
   Column,
   IconButton,
   ListCard,
+  ProgressBar,
   Row,
   StatusPill,
   useConfirm,
@@ -70,29 +69,18 @@ function useDeleteArea({ area, onDeleted }: OfflineAreaCardProps) {
 
 function DownloadProgress(props: OfflineAreaCardProps & { onCancel(): void }) {
   const { area, blocker, onCancel } = props;
-  const styles = useStyles();
-  const backgroundColor = useTheme().colors[getAreaStatus(props).tone];
   const { mapTiles } = useMemberServices();
   const togglePause = useAsyncAction(() =>
     mapTiles.setAreaPaused(area.id, !area.isPaused),
   );
-  const percent = getPercentSaved([area]);
   const pauseLabel = area.isPaused ? 'Resume' : 'Pause';
   return (
     <Column gap="sm">
-      <View
-        accessible
-        role="progressbar"
-        aria-label={`${area.name} download`}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View
-          style={[styles.fill, { width: `${percent}%`, backgroundColor }]}
-        />
-      </View>
+      <ProgressBar
+        label={`${area.name} download`}
+        percent={getPercentSaved([area])}
+        tone={getAreaStatus(props).tone}
+      />
       {blocker && !area.isPaused ? (
         <AppText variant="detail" color="secondary">
           {BLOCKER_TEXTS[blocker]}
@@ -149,12 +137,3 @@ export function OfflineAreaCard(props: OfflineAreaCardProps) {
     </ListCard>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
-  },
-  fill: { height: 8 },
-}));

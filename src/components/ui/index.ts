@@ -15,6 +15,7 @@ export * from './feedback/EmptyState';
 export * from './feedback/ErrorState';
 export * from './feedback/LoadingState';
 export * from './feedback/NoticeBanner';
+export * from './feedback/ProgressBar';
 export * from './feedback/QueryView';
 export * from './feedback/RenderErrorBoundary';
 export * from './feedback/SplashView';

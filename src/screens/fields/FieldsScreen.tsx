@@ -1,10 +1,10 @@
-import type { Field } from '@swathline/domain';
+import { isDispatcher, type Field } from '@swathline/domain';
 import { useState } from 'react';
 import { FieldList } from '../../components/fields/FieldList';
 import { FieldsMap } from '../../components/fields/FieldsMap';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { FooterButton, Screen, TwoPaneLayout } from '../../components/ui';
-import { useOperation } from '../../context/SessionContext';
+import { useCurrentMember, useOperation } from '../../context/SessionContext';
 import { useFieldSearch } from '../../hooks/useFieldSearch';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export function FieldsScreen() {
   const navigation = useAppNavigation();
   const operation = useOperation();
+  const canImport = isDispatcher(useCurrentMember());
   const isTablet = useIsTablet();
   const search = useFieldSearch();
   const [prefersMap, setPrefersMap] = useState(false);
@@ -54,6 +55,14 @@ export function FieldsScreen() {
                   icon={prefersMap ? 'format-list-bulleted' : 'map-outline'}
                   variant="outlined"
                   onPress={() => setPrefersMap(!prefersMap)}
+                />
+              )}
+              {canImport && (
+                <FooterButton
+                  label="Import"
+                  accessibilityLabel="Import fields"
+                  variant="outlined"
+                  onPress={() => navigation.navigate('FieldImport')}
                 />
               )}
               <FooterButton
