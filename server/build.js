@@ -31,6 +31,7 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  define: { __dirname: 'import.meta.dirname' },
   // tsconfig.json extends a development dependency, which a production install lacks.
   tsconfigRaw: {},
   sourcemap: true,

@@ -1,8 +1,9 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { extname } from 'node:path';
+import { dirname } from 'node:path';
 import { setTimeout as resolveAfter } from 'node:timers/promises';
 import { RefusalError, type ErrorCode } from '@swathline/domain';
 import { Semaphore } from 'es-toolkit';
+import { resolveEntryModule } from '../resolveEntryModule';
 import { createImportRefusal } from './createImportRefusal';
 import type { ImportTasks } from './importTasks';
 
@@ -22,11 +23,6 @@ export type TaskResponse =
 const DEFAULT_LIMITS = { timeoutMs: 60_000, heapMb: 1536 };
 const MAX_PROCESS_COUNT = 2;
 const IDLE_TIMEOUT_MS = 60_000;
-
-// ".js" in the built server, ".ts" when it runs from source, as the admin CLI does.
-const MODULE_EXTENSION = extname(import.meta.url);
-const ENTRY_URL = new URL(`importProcess${MODULE_EXTENSION}`, import.meta.url);
-const LOADER_ARGUMENTS = MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 
 /** `exitCode` is null after a signal: SIGKILL at the timeout, SIGABRT at the heap limit. */
 function createExitError(exitCode: number | null): Error {
@@ -99,12 +95,12 @@ export class ImportRunner {
         return child;
       }
     }
-    return fork(ENTRY_URL, {
-      cwd: new URL('.', ENTRY_URL),
-      execArgv: [
-        `--max-old-space-size=${this.limits.heapMb}`,
-        ...LOADER_ARGUMENTS,
-      ],
+    const { filename, execArgv } = resolveEntryModule(
+      'importers/importProcess.ts',
+    );
+    return fork(filename, {
+      cwd: dirname(filename),
+      execArgv: [`--max-old-space-size=${this.limits.heapMb}`, ...execArgv],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });

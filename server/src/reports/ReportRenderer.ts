@@ -1,23 +1,19 @@
-import { extname } from 'node:path';
 import { RefusalError } from '@swathline/domain';
 import type { ReportInput } from '@swathline/domain/report';
 import { Semaphore } from 'es-toolkit';
 import { Piscina } from 'piscina';
+import { resolveEntryModule } from '../resolveEntryModule';
 
 const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 60_000;
 /** Includes the wait for a thread, and is below the server's inactivity timeout. */
 const RENDER_TIMEOUT_MS = 110_000;
 
-// ".js" in the built server, ".ts" when it runs from source.
-const MODULE_EXTENSION = extname(import.meta.url);
-
 /** Renders PDFs on worker threads, so that the event loop keeps serving other requests. */
 export class ReportRenderer {
   private readonly semaphore = new Semaphore(MAX_THREAD_COUNT);
   private readonly pool = new Piscina<ReportInput, Uint8Array>({
-    filename: new URL(`reportWorker${MODULE_EXTENSION}`, import.meta.url).href,
-    execArgv: MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
+    ...resolveEntryModule('reports/reportWorker.ts'),
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,

@@ -8,12 +8,36 @@ import {
   reprojectFeatures,
 } from './projections';
 
-// Coordinates are checked per feature later, so that one defect skips one feature.
-const geometrySchema = z.custom<Geometry>(value =>
-  /^((Multi)?(Point|LineString|Polygon)|GeometryCollection)$/.test(
-    Object(value).type,
-  ),
+const ARRAY_DEPTH_BY_TYPE = new Map(
+  Object.entries({
+    Point: 1,
+    MultiPoint: 2,
+    LineString: 2,
+    MultiLineString: 3,
+    Polygon: 3,
+    MultiPolygon: 4,
+  }),
 );
+
+function hasArrayDepth(value: unknown, depth: number): boolean {
+  return (
+    Array.isArray(value) &&
+    (depth === 1 || value.every(item => hasArrayDepth(item, depth - 1)))
+  );
+}
+
+/** Checks only the nesting. A zod schema would copy millions of positions. */
+function isGeometry(value: unknown): boolean {
+  const { type, coordinates, geometries } = Object(value);
+  const depth = ARRAY_DEPTH_BY_TYPE.get(type);
+  return depth
+    ? hasArrayDepth(coordinates, depth)
+    : type === 'GeometryCollection' &&
+        Array.isArray(geometries) &&
+        geometries.every(isGeometry);
+}
+
+const geometrySchema = z.custom<Geometry>(isGeometry);
 const featureSchema = z.union([
   geometrySchema.transform(geometry => ({ geometry, properties: {} })),
   z.object({
