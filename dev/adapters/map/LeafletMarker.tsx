@@ -64,7 +64,8 @@ export function LeafletMarker({
       iconAnchor: [anchorX * widthPx, anchorY * heightPx],
     });
     layer.setIcon(icon).addTo(map);
-    layer.dragging?.[isDraggable ? 'enable' : 'disable']();
+    // A marker has no element and no drag handler until the map has its first view.
+    map.whenReady(() => layer.dragging?.[isDraggable ? 'enable' : 'disable']());
   }, [map, layer, content, widthPx, heightPx, anchorX, anchorY, isDraggable]);
 
   useEffect(() => {
@@ -73,8 +74,10 @@ export function LeafletMarker({
 
   useEffect(() => {
     layer.setZIndexOffset(index * Z_INDEX_STEP);
-    layer.getElement()?.setAttribute('aria-label', accessibilityLabel);
-  }, [layer, index, accessibilityLabel]);
+    map.whenReady(() =>
+      layer.getElement()?.setAttribute('aria-label', accessibilityLabel),
+    );
+  }, [map, layer, index, accessibilityLabel]);
 
   return createPortal(children, content);
 }

@@ -12,6 +12,7 @@ import {
   SectionCard,
   SectionRow,
 } from '../ui';
+import { CustomerSuggestion } from './CustomerSuggestion';
 import { formatHazardTitle } from './describeEditorStatus';
 import type { FieldForm } from './fieldForm';
 import type { FieldEditor } from './useFieldEditor';
@@ -36,31 +37,31 @@ function describeHazardChange({
 }
 
 /** The inputs and the Save button: under the map on a phone, beside it on a tablet. */
-export function EditorPanel({
-  form: { control },
-  editor,
-  footer,
-}: EditorPanelProps) {
+export function EditorPanel({ form, editor, footer }: EditorPanelProps) {
+  const { control } = form;
   const styles = useStyles();
   const isTablet = useIsTablet();
   const isStacked =
     useWindowDimensions().height >= MIN_HEIGHT_FOR_STACKED_INPUTS_PX ||
     isTablet;
   const inputs = editor.canEditField && (
-    <EqualColumns minColumnWidth={isStacked ? 240 : 90}>
-      <FormTextInput
-        control={control}
-        name="name"
-        label="Field name"
-        autoCapitalize="words"
-      />
-      <FormTextInput
-        control={control}
-        name="customer"
-        label="Customer"
-        autoCapitalize="words"
-      />
-    </EqualColumns>
+    <>
+      <EqualColumns minColumnWidth={isStacked ? 240 : 90}>
+        <FormTextInput
+          control={control}
+          name="name"
+          label="Field name"
+          autoCapitalize="words"
+        />
+        <FormTextInput
+          control={control}
+          name="customer"
+          label="Customer"
+          autoCapitalize="words"
+        />
+      </EqualColumns>
+      <CustomerSuggestion form={form} />
+    </>
   );
   return (
     <View style={isTablet && styles.sidePanel}>
