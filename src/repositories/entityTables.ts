@@ -6,7 +6,7 @@ import {
 } from '@swathline/domain';
 import type { SqlValue } from '../device';
 import { RECORD_COLUMNS } from './recordColumns';
-import { createSortKey, normalizeSearchText } from './searchKeys';
+import { createSortKey, splitSearchTokens } from './searchKeys';
 
 export interface EntityTable<Name extends EntityName> {
   table: string;
@@ -46,7 +46,7 @@ export const ENTITY_TABLES: { [Name in EntityName]: EntityTable<Name> } = {
       field.name,
       field.customer,
       createSortKey(field.name),
-      normalizeSearchText(`${field.name} ${field.customer}`),
+      ['', ...splitSearchTokens(`${field.name} ${field.customer}`)].join(' '),
       field.acres,
       Number(field.deleted),
       ...computePolygonBounds(field.boundary),

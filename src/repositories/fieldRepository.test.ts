@@ -28,7 +28,9 @@ describe('searchFields', () => {
   it.each([
     ['  ', ['50% share', 'North 9', 'north 10', 'Østergård', 'T_12 "Home"']],
     ['NORTH', ['North 9', 'north 10']],
-    ['farms, 10 orth', ['north 10']],
+    ['far, 10 nor', ['north 10']],
+    ['north9', ['North 9']],
+    ['12', ['T_12 "Home"']],
     ['pena', ['North 9']],
     ['PEÑA', ['North 9']],
     ['ostergard', ['Østergård']],

@@ -5,12 +5,14 @@ import {
   type Job,
 } from '@swathline/domain';
 import { sortBy } from 'es-toolkit';
+import { INDEXED_PREFIX_LENGTH } from '../database/schema/fieldSearch';
 import type { SqlExecutor } from '../database/types';
 import { findOpenJobs, selectRows } from './entityRepository';
-import { splitSearchWords } from './searchKeys';
+import { splitSearchTokens } from './searchKeys';
 import { IN_JSON_ARRAY } from './sqlFragments';
 
-const TRIGRAM_LENGTH = 3;
+/** FTS5's ascii tokenizer does not index ASCII symbols. */
+const INDEXED_TOKEN = /[a-z\d\u0080-\uffff]/;
 /** With more candidates than this, a scan in name order fills a page sooner than sorting them does. */
 const MAX_SORTED_CANDIDATE_COUNT = 300;
 
@@ -20,14 +22,14 @@ interface FieldSearch {
   offset?: number;
 }
 
-/** A superset of the matching rowids, or null when the trigram index cannot narrow the search. */
+/** A superset of the matching rowids, or null when the full-text index cannot narrow the search. */
 async function findCandidateRowids(
   executor: SqlExecutor,
-  words: string[],
+  tokens: string[],
 ): Promise<number[] | null> {
-  const phrases = words
-    .filter(word => [...word].length >= TRIGRAM_LENGTH)
-    .map(word => `"${word.replaceAll('"', '""')}"`);
+  const phrases = tokens
+    .filter(token => INDEXED_TOKEN.test(token))
+    .map(token => `"${[...token].slice(0, INDEXED_PREFIX_LENGTH).join('')}"*`);
   if (phrases.length === 0) {
     return null;
   }
@@ -40,20 +42,20 @@ async function findCandidateRowids(
     : rows.map(row => row.rowid);
 }
 
-/** The fields whose name or customer contains every word of `searchText`, in natural name order. */
+/** The fields whose name or customer has a token that starts with each token of `searchText`, in natural name order. */
 export async function searchFields(
   executor: SqlExecutor,
   { searchText, limit, offset = 0 }: FieldSearch,
 ): Promise<Field[]> {
-  const words = splitSearchWords(searchText.slice(0, 2 * LIMITS.nameLength));
-  const rowids = await findCandidateRowids(executor, words);
+  const tokens = splitSearchTokens(searchText.slice(0, 2 * LIMITS.nameLength));
+  const rowids = await findCandidateRowids(executor, tokens);
   return selectRows(
     executor,
     'field',
     `${rowids ? `NOT INDEXED WHERE rowid ${IN_JSON_ARRAY} AND` : 'WHERE'} deleted = 0
-     ${' AND instr(search_text, ?)'.repeat(words.length)}
+     ${" AND instr(search_text, ' ' || ?)".repeat(tokens.length)}
      ORDER BY sort_key, search_text, rowid LIMIT ? OFFSET ?`,
-    [...(rowids ? [JSON.stringify(rowids)] : []), ...words, limit, offset],
+    [...(rowids ? [JSON.stringify(rowids)] : []), ...tokens, limit, offset],
   );
 }
 
