@@ -93,6 +93,11 @@ describe('fields', () => {
     expect(screen.queryByText(/^(Edit|Delete field)$/)).toBeNull();
     await pressControl('Add hazard');
     await expectTexts('Save hazards');
+    await fireEvent(await layOutMap(), 'viewportChange', {
+      center: TOWER.point,
+      zoom: 15,
+      bounds: [-98.51, 40.79, -98.49, 40.81],
+    });
     await pressMarker('Tower, 190 ft');
     await expectTexts('Only a dispatcher or whoever added it can change it.');
     expect(screen.queryByText(/^(Corners|Field name|Remove)$/)).toBeNull();
