@@ -79,7 +79,7 @@ export function MapView({
   ]);
 
   return (
-    <View style={styles.map} onLayout={layout.onMapLayout}>
+    <View testID="mapFrame" style={styles.map} onLayout={layout.onMapLayout}>
       {size && view.camera && (
         <MapCanvas
           features={[
