@@ -111,12 +111,12 @@ export async function revertToServerRows(
 export async function deleteRowsBeforeGeneration(
   transaction: Transaction,
   generation: number,
-  retainedId: string,
+  retainedIds: readonly string[],
 ): Promise<void> {
   for (const entity of ENTITY_NAMES) {
     await transaction.execute(
-      `DELETE FROM ${ENTITY_TABLES[entity].table} WHERE generation < ? AND id <> ?`,
-      [generation, retainedId],
+      `DELETE FROM ${ENTITY_TABLES[entity].table} WHERE generation < ? AND id NOT ${IN_JSON_ARRAY}`,
+      [generation, JSON.stringify(retainedIds)],
     );
     transaction.markChanged(entity);
   }

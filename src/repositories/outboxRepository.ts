@@ -119,15 +119,15 @@ export async function findNextAttemptTime(
   return row?.timeMs ?? null;
 }
 
-/** True while mutations that were queued again after a restore await the server's verdict. */
-export async function hasRequeuedMutations(
+/** The rows of the mutations that were queued again after a restore and await the server's verdict. */
+export async function listRequeuedRowIds(
   executor: SqlExecutor,
-): Promise<boolean> {
-  const rows = await executor.execute(
-    `SELECT 1 FROM ${UNSENT_ITEMS} AND kind = 'row'
-     AND state IN ('pending', 'failed') AND acknowledged_at IS NOT NULL LIMIT 1`,
+): Promise<string[]> {
+  const rows = await executor.execute<{ id: string }>(
+    `SELECT DISTINCT entity_id AS id FROM ${UNSENT_ITEMS} AND kind = 'row'
+     AND state IN ('pending', 'failed') AND acknowledged_at IS NOT NULL`,
   );
-  return rows.length > 0;
+  return rows.map(row => row.id);
 }
 
 export function listEntriesAcknowledgedBefore(

@@ -2,7 +2,7 @@ import type { PushMessage } from '@swathline/domain';
 import { noop } from 'es-toolkit';
 import { isApiError } from '../api/errors';
 import { getCheckpoint } from '../repositories/checkpointRepository';
-import { hasRequeuedMutations } from '../repositories/outboxRepository';
+import { listRequeuedRowIds } from '../repositories/outboxRepository';
 import { CoalescingTask } from './CoalescingTask';
 import { pullChanges, pullHistoryPage } from './pullChanges';
 import type { SyncContext } from './types';
@@ -108,15 +108,17 @@ export class ChangeReceiver {
 
   private async pullHistory(): Promise<void> {
     const { database } = this.context;
+    const hasRequeuedMutations = async () =>
+      (await listRequeuedRowIds(database)).length > 0;
     do {
       await this.liveTask.waitUntilIdle();
     } while (await pullHistoryPage(this.context));
-    if (await hasRequeuedMutations(database)) {
+    if (await hasRequeuedMutations()) {
       await this.handlers.waitForPush();
     }
     if (
       !(await getCheckpoint(database)).isDownloadComplete &&
-      !(await hasRequeuedMutations(database))
+      !(await hasRequeuedMutations())
     ) {
       // This pull completes the download.
       void this.requestPull();

@@ -95,10 +95,11 @@ describe('G8: server restore', () => {
     });
   });
 
-  test('a lost record stays visible for as long as it cannot be sent again', async () => {
+  test('G5: a lost record stays visible while it cannot be sent again, and other lost rows do not', async () => {
     const { server, pilot, job } = await startCrew();
     const backup = server.createBackup();
     const record = await saveTestRecord(pilot.member, job);
+    server.putRows({ field: [buildField({ name: 'Lost' })] });
     await pilot.waitUntilIdle();
     server.restoreBackup(backup);
     pilot.network.injectFault(dropRequest, { route: 'POST /sync/push' });
@@ -109,6 +110,9 @@ describe('G8: server restore', () => {
       { id: record.id },
     ]);
     expect(pilot.syncStatus.pendingCounts.records).toBe(1);
+    expect(await findAllRows(pilot.member.database, 'field')).toMatchObject([
+      { id: job.fieldId },
+    ]);
   });
 
   test('an acknowledgement from before the restore that arrives after newer responses is not trusted', async () => {

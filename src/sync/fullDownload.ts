@@ -26,13 +26,17 @@ export async function restartDownload(transaction: Transaction): Promise<void> {
   transaction.markChanged(DOWNLOAD_RESTART_TOPIC);
 }
 
-/** Deletes the rows that the current generation has not received, except the member's own row and unsent work. */
+/** Deletes the rows that the current generation has not received, except the member's own row, `retainedIds` and unsent work. */
 export async function deleteStaleRows(
   transaction: Transaction,
   memberId: string,
+  retainedIds: readonly string[] = [],
 ): Promise<void> {
   const { generation } = await getCheckpoint(transaction);
-  await deleteRowsBeforeGeneration(transaction, generation, memberId);
+  await deleteRowsBeforeGeneration(transaction, generation, [
+    memberId,
+    ...retainedIds,
+  ]);
   // A push response can have stored such rows before this generation had a cursor to expire.
   if (!isDispatcher(await getRowById(transaction, 'member', memberId))) {
     await deleteDispatcherOnlyRows(transaction);

@@ -11,7 +11,7 @@ import {
   updateCheckpoint,
   type SyncCheckpoint,
 } from '../repositories/checkpointRepository';
-import { hasRequeuedMutations } from '../repositories/outboxRepository';
+import { listRequeuedRowIds } from '../repositories/outboxRepository';
 import { scheduleRejectedRequeuedEntries } from '../repositories/outboxWriteRepository';
 import { deleteExpiredEntries } from './deleteExpiredEntries';
 import { exchangeWithServer } from './exchangeWithServer';
@@ -59,13 +59,12 @@ async function storeLivePage(
     historyCursor === null &&
     page.historyCursor === undefined &&
     !page.hasMore;
-  if (
-    !isDownloadComplete &&
-    hasEveryRow &&
-    !(await hasRequeuedMutations(transaction))
-  ) {
-    await deleteStaleRows(transaction, memberId);
-    await updateCheckpoint(transaction, { isDownloadComplete: true });
+  if (!isDownloadComplete && hasEveryRow) {
+    const requeuedRowIds = await listRequeuedRowIds(transaction);
+    await deleteStaleRows(transaction, memberId, requeuedRowIds);
+    await updateCheckpoint(transaction, {
+      isDownloadComplete: requeuedRowIds.length === 0,
+    });
   }
 }
 
