@@ -136,6 +136,7 @@ export class ReferenceModel {
     const successor = [...this.savedChanges.values()].find(
       other =>
         other.seenItemId === change.mutation.id &&
+        getMergeRule(other.mutation) === 'versioned' &&
         this.state.appliedItemIds.has(other.mutation.id),
     );
     assertGuarantee(
