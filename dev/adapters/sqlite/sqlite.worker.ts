@@ -55,10 +55,10 @@ async function handleRequest(request: SqliteRequest): Promise<unknown[]> {
     await pool.reserveMinimumCapacity(
       pool.getFileCount() + POOL_FILES_PER_DATABASE,
     );
-    connections.set(
-      connectionId,
-      new pool.OpfsSAHPoolDb(`/${request.fileName}`),
-    );
+    const database = new pool.OpfsSAHPoolDb(`/${request.fileName}`);
+    // OPFS has no shared memory, so journal_mode=WAL takes effect only under an exclusive lock.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    connections.set(connectionId, database);
     return [];
   }
   const connection = connections.get(connectionId);
