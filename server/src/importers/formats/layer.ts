@@ -55,12 +55,9 @@ export function listPositions(part: SimpleGeometry): Position[] {
   return part.type === 'Polygon' ? part.coordinates.flat() : part.coordinates;
 }
 
-/** Drops Z and M. A value that is not a number becomes NaN, which every later range check fails. */
+/** Drops Z and M, and converts numeric text. A missing value becomes NaN, which every later range check fails. */
 export function toLonLat([lon, lat]: Position): [number, number] {
-  return [
-    typeof lon === 'number' ? lon : NaN,
-    typeof lat === 'number' ? lat : NaN,
-  ];
+  return [Number(lon ?? NaN), Number(lat ?? NaN)];
 }
 
 /** The empty string for null, NaN and nested values. */

@@ -99,12 +99,14 @@ export function readCell(
   return column ? formatPropertyValue(properties[column.name]) : '';
 }
 
-/** The last point or comma is the decimal separator. NaN for an empty cell or other text. */
+/** The last point or comma is the decimal separator, and parentheses negate. NaN for an empty cell or other text. */
 export function parseDecimal(text: string): number {
   return text
     ? Number(
         text
+          .normalize('NFKC')
           .replace('−', '-')
+          .replace(/^\((.+)\)$/, '-$1')
           .replace(/[.,](?=\d{3}[.,])/g, '')
           .replace(',', '.'),
       )

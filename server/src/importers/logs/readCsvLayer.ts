@@ -80,8 +80,8 @@ export function readCsvLayer(name: string, content: Buffer): Layer {
     if (
       isSummaryRow ||
       lonText === header.names[lonIndex] ||
-      !/\d/.test(lonText) ||
-      !/\d/.test(latText)
+      !/\p{Nd}/u.test(lonText) ||
+      !/\p{Nd}/u.test(latText)
     ) {
       return [];
     }
