@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLocationProblem } from '../../hooks/useOwnPosition';
 import { SPACING } from '../../theme';
 import {
@@ -9,6 +9,9 @@ import type { HandOffStop } from '../handoff/handOffTexts';
 import { useHandOff } from '../handoff/useHandOff';
 import { LocationNotice } from '../map';
 import { Button, IconButton, Row, type ButtonProps } from '../ui';
+
+/** In a narrower window the buttons fit on one line only without the icon. */
+const MIN_ICON_WINDOW_WIDTH_PX = 360;
 
 interface DestinationActionsProps {
   destination: HandOffStop;
@@ -22,11 +25,12 @@ export function DestinationActions({
   openAction,
 }: DestinationActionsProps) {
   const handOff = useHandOff();
+  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH_PX;
   return (
     <>
       <Row canWrap style={styles.row}>
         <Button
-          icon="ray-start-arrow"
+          icon={hasIcon ? 'ray-start-arrow' : undefined}
           label="Direct to"
           disabled={useLocationProblem() !== null}
           style={styles.button}

@@ -1,6 +1,6 @@
-import type { Field, LonLat } from '@swathline/domain';
+import { isPointInPolygon, type LonLat } from '@swathline/domain';
 import { useMemo, type ReactNode } from 'react';
-import { useCoarseOwnPoint, useOwnPosition } from '../../hooks/useOwnPosition';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useRow } from '../../hooks/useRow';
 import {
   buildBoundaryFeatures,
@@ -17,7 +17,6 @@ import type { MapItem, RouteMapProps } from './useRouteMap';
 interface Destination {
   name: string;
   point: LonLat;
-  fields: Field[];
 }
 
 function useItemField(item: MapItem | null) {
@@ -34,13 +33,12 @@ function useDestination({
     ({ position }) => position.memberId === directTo?.id,
   );
   if (field) {
-    return { name: field.name, point: field.centroid, fields: [field] };
+    return { name: field.name, point: field.centroid };
   }
   return (
     driver && {
       name: driver.name,
       point: [driver.position.lon, driver.position.lat],
-      fields: [],
     }
   );
 }
@@ -54,7 +52,6 @@ export function RouteMap({
   const destination = useDestination(model);
   const selectedField = useItemField(selection);
   const ownPosition = useOwnPosition(destination !== undefined);
-  const coarseOwnPoint = useCoarseOwnPoint();
   const selectedId = selection?.id;
   const dayScene = useMemo(
     () => buildDayScene(routes, selectedId),
@@ -65,19 +62,15 @@ export function RouteMap({
     [stops],
   );
 
-  function getFitBounds() {
-    if (camera.focus === 'directTo' && destination && coarseOwnPoint) {
-      return computeFitBounds(destination.fields, [
-        destination.point,
-        coarseOwnPoint,
-      ]);
-    }
-    return typeof camera.focus === 'string' ? routeBounds : camera.focus;
-  }
-
-  function selectMarker(target: MarkerTarget): void {
+  function selectMarker(target: MarkerTarget, point: LonLat): void {
     if ('id' in target && target.kind !== 'handle') {
       select({ kind: target.kind, id: target.id });
+    } else if (target.kind === 'ownPosition') {
+      // This marker is drawn on top, so it can cover the marker of the stop that the user is in.
+      const stop = stops.find(({ field }) =>
+        isPointInPolygon(point, field.boundary),
+      );
+      selectField(stop?.field.id ?? null);
     }
   }
 
@@ -102,7 +95,7 @@ export function RouteMap({
           buildDirectToFeatures(ownPosition.point, destination.point),
       ]}
       operationLayer={{ isEmphasized: stops.length === 0 }}
-      fitBounds={getFitBounds()}
+      fitBounds={camera.focus === 'route' ? routeBounds : camera.focus}
       fitKey={String(camera.requestCount)}
       fitLabel={stops.length > 0 ? 'Show the route' : 'Show all fields'}
       onFitPress={() => model.setFocus('route')}

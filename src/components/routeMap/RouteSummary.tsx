@@ -32,7 +32,7 @@ export function RouteSummary({
   const remainingFields = isGroundRole(role) ? [] : listRemainingFields(routes);
   const hasListButton = onShowList && stops.length + drivers.length > 0;
   const emptyText = dayQuery.data?.isDownloaded
-    ? 'No stops on this day. Tap any field to go there.'
+    ? 'No stops. Tap any field to go there.'
     : 'Getting your jobs…';
   return (
     <Column gap="sm">

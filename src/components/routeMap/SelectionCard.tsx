@@ -7,6 +7,7 @@ import {
   getRoleVocabulary,
   isDriftSensitive,
   type HazardSource,
+  type LonLat,
 } from '@swathline/domain';
 import { compact } from 'es-toolkit';
 import { useRow } from '../../hooks/useRow';
@@ -62,7 +63,9 @@ function StopCard({ model, stop }: RouteMapProps & { stop: RouteStop }) {
       <BriefingSummary key={field.id} field={field} />
       <DestinationActions
         destination={field}
-        onDirectTo={() => model.startDirectTo({ kind: 'field', id: field.id })}
+        onDirectTo={() =>
+          model.startDirectTo({ kind: 'field', id: field.id }, field)
+        }
         openAction={{
           label: 'Open job',
           onPress: () => navigation.navigate('JobDetail', { jobId: job.id }),
@@ -89,7 +92,7 @@ function FieldCard({ model, id }: RouteMapProps & { id: string }) {
       <BriefingSummary key={id} field={field} />
       <DestinationActions
         destination={field}
-        onDirectTo={() => model.startDirectTo({ kind: 'field', id })}
+        onDirectTo={() => model.startDirectTo({ kind: 'field', id }, field)}
         openAction={{
           label: 'Open field',
           onPress: () => navigation.navigate('FieldDetail', { fieldId: id }),
@@ -104,6 +107,7 @@ function DriverCard({
   driver,
 }: RouteMapProps & { driver: SharedPosition }) {
   const { name, member, position } = driver;
+  const centroid: LonLat = [position.lon, position.lat];
   return (
     <MapItemCard
       title={name}
@@ -115,9 +119,9 @@ function DriverCard({
       onClose={() => model.select(null)}
     >
       <DestinationActions
-        destination={{ name, centroid: [position.lon, position.lat] }}
+        destination={{ name, centroid }}
         onDirectTo={() =>
-          model.startDirectTo({ kind: 'driver', id: member.id })
+          model.startDirectTo({ kind: 'driver', id: member.id }, { centroid })
         }
       />
     </MapItemCard>

@@ -15,6 +15,7 @@ import type { SharedPosition } from '../../repositories/positionRepository';
 import { computeFitBounds, isPositionStale } from '../map';
 import {
   CardList,
+  EmptyState,
   FieldThumbnail,
   IconDisc,
   IconLabel,
@@ -132,6 +133,14 @@ function StopRows({ header, ...rowProps }: RowProps & { header?: ReactNode }) {
         )
       }
       header={header}
+      emptyState={
+        <EmptyState
+          icon="map-marker-path"
+          tone="neutral"
+          title="No route for this day"
+          message="Stops show here in order once a job is sent."
+        />
+      }
     />
   );
 }

@@ -4,10 +4,16 @@ import {
   type Bounds,
   type Field,
   type JobDetails,
+  type LonLat,
 } from '@swathline/domain';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSelectedDate } from '../../context/SelectedDateContext';
-import { useCurrentMember } from '../../context/SessionContext';
+import {
+  useCurrentMember,
+  useMemberServices,
+} from '../../context/SessionContext';
+import type { LocationFix } from '../../device';
 import { useToday } from '../../hooks/useClock';
 import { useDayJobs } from '../../hooks/useDayJobs';
 import { useJobDetails } from '../../hooks/useJobDetails';
@@ -22,12 +28,37 @@ export interface MapItem {
   id: string;
 }
 
-export interface DirectToTarget extends MapItem {
+type DirectToArea = Pick<Field, 'centroid'> & Partial<Pick<Field, 'boundary'>>;
+
+interface DirectToTarget extends MapItem {
   kind: 'field' | 'driver';
 }
 
 /** What the camera frames. */
-type MapFocus = 'route' | 'directTo' | Bounds;
+type MapFocus = 'route' | Bounds;
+
+/** Of the direct-to line's length: room behind the user for its label. */
+const LABEL_MARGIN_RATIO = 0.4;
+/** A shorter window cannot show the map, the direct-to bar and a card together. */
+const MIN_TWO_CARD_WINDOW_HEIGHT_PX = 700;
+
+function getDirectToBounds(
+  origin: LocationFix | null,
+  { centroid, boundary }: DirectToArea,
+): Bounds {
+  const extrapolate = (value: number, destinationValue: number) =>
+    value + (value - destinationValue) * LABEL_MARGIN_RATIO;
+  const marginPoint: LonLat = origin
+    ? [
+        extrapolate(origin.lon, centroid[0]),
+        extrapolate(origin.lat, centroid[1]),
+      ]
+    : centroid;
+  return computeFitBounds(boundary ? [{ boundary }] : [], [
+    centroid,
+    marginPoint,
+  ]);
+}
 
 function useRoutes(requestedJob: JobDetails | null | undefined) {
   const [date] = useSelectedDate();
@@ -47,6 +78,8 @@ function useRoutes(requestedJob: JobDetails | null | undefined) {
 
 /** The data and selection of the Map tab. Each new `params` object selects and frames its job or field. */
 export function useRouteMap(params: TabParams['Map']) {
+  const { locationService } = useMemberServices();
+  const { width, height } = useWindowDimensions();
   const [, setDate] = useSelectedDate();
   const { data: requestedJob } = useJobDetails(params?.jobId);
   const { data: requestedField } = useRow('field', params?.fieldId);
@@ -66,11 +99,15 @@ export function useRouteMap(params: TabParams['Map']) {
     }));
   }
 
-  function revealField(field: Field, stopId: string | undefined): void {
+  function revealField(
+    field: Field,
+    stopId: string | undefined,
+    framedFields = [field],
+  ): void {
     select(
       stopId ? { kind: 'stop', id: stopId } : { kind: 'field', id: field.id },
     );
-    setFocus(computeFitBounds([field]));
+    setFocus(computeFitBounds(framedFields));
   }
 
   const findFieldStop = (fieldId: string) =>
@@ -89,7 +126,11 @@ export function useRouteMap(params: TabParams['Map']) {
     if (job && !day.stops.some(stop => stop.id === stopId)) {
       setDate(job.date);
     }
-    revealField(field, stopId);
+    revealField(
+      field,
+      stopId,
+      requestedField ? undefined : requestedJob?.fields,
+    );
   });
   const shownDate = day.dayQuery.data?.date;
   const isLoaded = ![shownDate, requestedJob, requestedField].includes(
@@ -124,9 +165,14 @@ export function useRouteMap(params: TabParams['Map']) {
     setFocus,
     revealField,
     findFieldStop,
-    startDirectTo(target: DirectToTarget): void {
+    startDirectTo(target: DirectToTarget, area: DirectToArea): void {
       setDirectTo(target);
-      setFocus('directTo');
+      setFocus(
+        getDirectToBounds(locationService.store.getState().latestFix, area),
+      );
+      if (width < height && height < MIN_TWO_CARD_WINDOW_HEIGHT_PX) {
+        select(null);
+      }
     },
     endDirectTo: () => setDirectTo(null),
   };

@@ -6,4 +6,5 @@ export {
   within,
 } from '@testing-library/react-native/pure';
 export * from './actions';
+export * from './mapActions';
 export * from './renderApp';

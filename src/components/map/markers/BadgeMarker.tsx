@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { LIGHT_THEME, MAP_COLORS, RADIUS, SPACING } from '../../../theme';
@@ -8,7 +9,7 @@ import type { BadgeContent } from './markerContent';
 // Markers sit on imagery, so they keep the light theme's saturated tones in both themes.
 const { colors } = LIGHT_THEME;
 
-export function BadgeMarker({
+function Badge({
   tone,
   diameterPx,
   icon,
@@ -66,6 +67,9 @@ export function BadgeMarker({
     </View>
   );
 }
+
+// A map renders for every location fix, and can hold a hundred unchanged badges.
+export const BadgeMarker = memo(Badge);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
