@@ -1,10 +1,14 @@
-import { buildFieldInput } from '../builders';
+import { buildBoundary, buildFieldInput } from '../builders';
 import { expect, test } from './support';
 import {
   expectLayerDrawn,
   findBoundaryRings,
   openMapTab,
 } from './support/mapSteps';
+
+// The harness draws each demo tile on its first request.
+const DOWNLOAD_TIMEOUT_MS = 180_000;
+test.slow();
 
 test('a received job shows on both layers offline after a restart, and unsaved ground is gray with a notice', async ({
   operation,
@@ -14,10 +18,13 @@ test('a received job shows on both layers offline after a restart, and unsaved g
   const device = await openDevice(pilot);
   const { page } = device;
   await expect(page.getByText('No jobs for this day')).toBeVisible();
-  const field = (await operation.seedJob(pilot)).fields[0]!;
+  const { fields } = await operation.seedJob(pilot, {
+    fields: [{ boundary: buildBoundary(40) }],
+  });
+  const field = fields[0]!;
   await expect(
     page.getByText('Ready for offline', { exact: true }),
-  ).toBeVisible({ timeout: 60_000 });
+  ).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
 
   await device.updateSettings({ isAirplaneMode: true });
   await device.restartApp();
@@ -72,7 +79,7 @@ test('an area shows its size first, resumes after a kill, draws offline and can 
   await device.launchApp();
   await openOfflineMaps();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible({
-    timeout: 60_000,
+    timeout: DOWNLOAD_TIMEOUT_MS,
   });
 
   await device.updateSettings({ isAirplaneMode: true });

@@ -38,9 +38,12 @@ export function useTileLayer(
   const [revision, setRevision] = useState(0);
   const [retryCount, setRetryCount] = useState(0);
   const [outcome, setOutcome] = useState<{
-    layerName: TileLayerName;
+    loadKey: string;
     problem: ViewportProblem | null;
   }>();
+
+  // An outcome from before the catalog arrived says nothing about the load that follows it.
+  const loadKey = `${layerName} ${info?.edition}`;
 
   const startLoad = useEffectEvent(() => {
     if (!viewport || !isFocused) {
@@ -57,7 +60,7 @@ export function useTileLayer(
       if (isCancelled) {
         return;
       }
-      setOutcome({ layerName, problem });
+      setOutcome({ loadKey, problem });
       if (isOnline && RETRYABLE_PROBLEMS.includes(problem)) {
         cancelRetry = adapters.clock.startTimer(
           () => setRetryCount(count => count + 1),
@@ -97,6 +100,6 @@ export function useTileLayer(
   return {
     tileLayer,
     info,
-    problem: outcome?.layerName === layerName ? outcome.problem : null,
+    problem: outcome?.loadKey === loadKey ? outcome.problem : null,
   };
 }
