@@ -1,4 +1,3 @@
-import { formatByteCount } from '@swathline/domain';
 import type { UploadProgress } from '../../usecases/previewFieldImport';
 import { IconDisc, ListCard, ProgressBar } from '../ui';
 
@@ -12,11 +11,7 @@ export function UploadProgressCard({
     <ListCard
       tone="primary"
       title={fileName}
-      subtitle={
-        isSent
-          ? 'Reading the boundaries…'
-          : `Sent ${formatByteCount(sentByteCount)} of ${formatByteCount(totalByteCount)}`
-      }
+      subtitle={isSent ? 'Reading the boundaries…' : 'Sending the file…'}
       leading={<IconDisc icon="file-upload-outline" size={44} />}
     >
       <ProgressBar
