@@ -6,6 +6,7 @@ import type {
   UploadRequest,
 } from '../../src/device';
 import { connectEventSocket } from '../../src/device/connectEventSocket';
+import { applyContentEncoding } from '../../test/adapters/applyContentEncoding';
 import { API_PATH_PREFIX } from '../environment/harnessApi';
 import type { DeviceSimulator } from '../simulator/DeviceSimulator';
 import { createDeviceFetch } from './createDeviceFetch';
@@ -66,10 +67,13 @@ export function createNetworkAdapters(
   fileStorage: BrowserFileStorage,
 ): NetworkAdapters {
   const deviceFetch = createDeviceFetch(simulator);
+  const fetchAdapter = axios.getAdapter('fetch', {
+    env: { fetch: deviceFetch },
+  });
   return {
     networkTransport: {
       apiBaseUrl: location.origin + API_PATH_PREFIX,
-      httpAdapter: axios.getAdapter('fetch', { env: { fetch: deviceFetch } }),
+      httpAdapter: config => fetchAdapter(applyContentEncoding(config)),
       connectSocket: (sessionToken, handlers) =>
         connectSocket(simulator, sessionToken, handlers),
     },

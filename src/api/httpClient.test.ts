@@ -1,10 +1,13 @@
+import { gunzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
 import {
   dropRequest,
   respondWithError,
   respondWithHtml,
   type Fault,
 } from '../../test/adapters';
+import { createJsonResponse } from '../../test/adapters/serverEndpoint';
 import { startCrew } from '../../test/inMemoryServer/startCrew';
 import { PARTIAL_DOWNLOAD_DIRECTORY } from './downloadVerifiedFile';
 
@@ -74,4 +77,26 @@ describe('downloadFile', () => {
       bytes: [9],
     });
   });
+});
+
+test('a compressed request reaches the network with its Content-Encoding header', async () => {
+  const { pilot } = await startCrew();
+  const body = { items: [], note: 'Peña' };
+  pilot.network.injectFault(
+    async request =>
+      createJsonResponse({
+        encoding: request.headers['content-encoding'],
+        text: gunzipSync(request.body!).toString(),
+      }),
+    { route: 'POST /echo' },
+  );
+  expect(
+    await pilot.member.api.requestJson({
+      method: 'POST',
+      route: '/echo',
+      body,
+      shouldCompress: true,
+      responseSchema: z.unknown(),
+    }),
+  ).toEqual({ encoding: 'gzip', text: '{"items":[],"note":"Peña"}' });
 });

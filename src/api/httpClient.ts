@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
 import type { CoreDeviceAdapters, TransferRequest } from '../device';
 import { downloadVerifiedFile } from './downloadVerifiedFile';
 import { hasServerErrorCode } from './errors';
@@ -31,20 +30,12 @@ type HttpAdapters = Pick<
 >;
 type RequestHeaders = Record<string, string>;
 
-function encodeBody({ body, shouldCompress }: JsonRequest<unknown>) {
-  return shouldCompress
-    ? {
-        data: gzipSync(strToU8(JSON.stringify(body)), { mtime: 0 }),
-        headers: {
-          'Content-Type': 'application/json',
-          'Content-Encoding': 'gzip',
-        },
-      }
-    : // `false` stops axios from labelling an empty POST as a form.
-      {
-        data: body,
-        headers: { 'Content-Type': body ? 'application/json' : false },
-      };
+function getBodyHeaders({ body, shouldCompress }: JsonRequest<unknown>) {
+  return {
+    // `false` stops axios from labelling an empty POST as a form.
+    'Content-Type': body ? 'application/json' : false,
+    ...(shouldCompress && { 'Content-Encoding': 'gzip' }),
+  };
 }
 
 export function createHttpClient(
@@ -105,7 +96,6 @@ export function createHttpClient(
     requestJson: request =>
       runAuthorized(async authorization => {
         const { signal, idleTimeoutMs = REQUEST_IDLE_TIMEOUT_MS } = request;
-        const { data, headers } = encodeBody(request);
         const response = await runWithProgressDeadline(
           { clock, idleTimeoutMs, signal },
           controls =>
@@ -113,10 +103,10 @@ export function createHttpClient(
               method: request.method,
               url: request.route,
               params: request.query,
-              data,
-              headers: { ...authorization, ...headers },
+              data: request.body,
+              headers: { ...authorization, ...getBodyHeaders(request) },
               signal: controls.signal,
-              onUploadProgress: data && controls.reportProgress,
+              onUploadProgress: request.body && controls.reportProgress,
               onDownloadProgress: controls.reportProgress,
             }),
         );

@@ -9,6 +9,10 @@ export interface SocketHandlers extends ServerEvents {
 export interface NetworkTransport {
   /** Without a trailing slash. */
   apiBaseUrl: string;
+  /**
+   * Compresses a string body whose Content-Encoding is gzip, as React Native does. A body must not
+   * be compressed beforehand: Android removes that header from a request with a binary body.
+   */
   httpAdapter: AxiosAdapter;
   /** Opens the event socket, which reconnects by itself until the returned function closes it. */
   connectSocket(sessionToken: string, handlers: SocketHandlers): Unsubscribe;

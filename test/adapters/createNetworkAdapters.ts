@@ -5,6 +5,7 @@ import type {
   FileStorage,
   TransferRequest,
 } from '../../src/device';
+import { applyContentEncoding } from './applyContentEncoding';
 import { ProcessKilledError, type AppProcess } from './AppProcess';
 import type { WireRequest, WireResponse } from './serverEndpoint';
 import type { TestNetwork } from './TestNetwork';
@@ -63,11 +64,12 @@ export function createNetworkAdapters(
   }
 
   const httpAdapter: AxiosAdapter = async config => {
+    const { data, headers } = applyContentEncoding(config);
     const response = await sendRequest({
       method: (config.method ?? 'GET').toUpperCase(),
       url: axios.getUri(config),
-      headers: config.headers.toJSON(true) as Record<string, string>,
-      body: config.data && Buffer.from(config.data),
+      headers: headers.toJSON(true) as Record<string, string>,
+      body: data && Buffer.from(data),
       signal: config.signal as AbortSignal | undefined,
       onProgress: loaded =>
         config.onDownloadProgress?.({
