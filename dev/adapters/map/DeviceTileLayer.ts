@@ -1,9 +1,10 @@
+import { clamp } from 'es-toolkit';
 import { GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import type { MapTileLayer } from '../../../src/device';
 import type { BrowserFileStorage } from '../createFileStorage';
 
 const TILE_SIZE_PX = 256;
-const MAX_ANCESTOR_LEVELS = 4;
+const MAX_ANCESTOR_LEVELS = 3;
 
 /** Draws tiles from device files. A drawn tile names its file in `data-tile-path`. */
 export class DeviceTileLayer extends GridLayer {
@@ -49,7 +50,7 @@ export class DeviceTileLayer extends GridLayer {
     { x, y, z }: Coords,
   ): Promise<void> {
     const { directoryPath, maxNativeZoom } = this.source;
-    const minZoom = Math.max(0, z - MAX_ANCESTOR_LEVELS);
+    const minZoom = clamp(z - MAX_ANCESTOR_LEVELS, 0, maxNativeZoom);
     for (let zoom = Math.min(z, maxNativeZoom); zoom >= minZoom; zoom--) {
       const scale = 2 ** (z - zoom);
       const path = `${directoryPath}/${zoom}/${Math.floor(x / scale)}/${Math.floor(y / scale)}`;
