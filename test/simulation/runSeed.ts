@@ -1,6 +1,7 @@
 import { inspect } from 'node:util';
 import { millisecondsInDay } from 'date-fns/constants';
 import { performAction } from './actions/performAction';
+import { checkCursor } from './checks/checkCursor';
 import { checkExchange } from './checks/checkExchange';
 import { checkPendingChanges } from './checks/checkPendingChanges';
 import { checkServer } from './checks/checkServer';
@@ -74,6 +75,7 @@ function checkDevice(simulation: Simulation, device: SimulatedDevice): void {
   device.hasFailedWrite = false;
   for (const replica of device.usedReplicas) {
     checkPendingChanges(simulation, replica);
+    checkCursor(replica);
   }
 }
 

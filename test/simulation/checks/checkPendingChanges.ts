@@ -25,8 +25,7 @@ function isSuperseded(row: Entity, property: string, change: SavedChange) {
 
 /** After a restore, a removal or a role change, the row under an edit can be gone for good reason. */
 function hasRestartedDownload(replica: Replica): boolean {
-  const sql = "SELECT 1 FROM sync_checkpoint WHERE data ->> 'generation' > 1";
-  return replica.query(sql).length > 0;
+  return (replica.findCheckpoint()?.generation ?? 1) > 1;
 }
 
 /** G3: each property shows the value of the newest pending change that writes it. */

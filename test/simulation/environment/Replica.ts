@@ -1,5 +1,13 @@
-import type { Entity, EntityName, Mutation } from '@swathline/domain';
+import {
+  ENTITY_NAMES,
+  type Entity,
+  type EntityName,
+  type Mutation,
+  type PullResponse,
+} from '@swathline/domain';
+import type { EntityEntry } from '../../../server/src/repositories/entities';
 import type { SqlValue } from '../../../src/device';
+import type { SyncCheckpoint } from '../../../src/repositories/checkpointRepository';
 import { ENTITY_TABLES } from '../../../src/repositories/entityTables';
 import type { OutboxState } from '../../../src/repositories/outboxEntry';
 import { getDatabaseFileName } from '../../../src/services/memberPaths';
@@ -29,6 +37,7 @@ const SELECT_ALL_ROWS = Object.values(ENTITY_TABLES)
 export class Replica {
   /** The rows as they were when the member opened an editor that is still open. */
   readonly openedRows = new Map<EntityName, Entity>();
+  private readonly pulledRowsByCursor = new Map<string, EntityEntry[]>();
   private lastReadSequence = 0;
 
   constructor(
@@ -95,6 +104,28 @@ export class Replica {
     );
     this.lastReadSequence = items.at(-1)?.sequence ?? this.lastReadSequence;
     return items.map(item => JSON.parse(item.content));
+  }
+
+  findCheckpoint(): SyncCheckpoint | undefined {
+    return this.queryJson<SyncCheckpoint>(
+      'SELECT data FROM sync_checkpoint',
+    )[0];
+  }
+
+  addPulledRows({ cursor, rows }: PullResponse): void {
+    this.pulledRowsByCursor.set(cursor, [
+      ...this.takePulledRows(cursor),
+      ...ENTITY_NAMES.flatMap(entity =>
+        (rows[entity] ?? []).map(row => ({ entity, row })),
+      ),
+    ]);
+  }
+
+  /** The rows that the server has sent together with `cursor` since the previous call. */
+  takePulledRows(cursor: string): EntityEntry[] {
+    const entries = this.pulledRowsByCursor.get(cursor) ?? [];
+    this.pulledRowsByCursor.delete(cursor);
+    return entries;
   }
 
   private queryJson<Row>(sql: string, parameters?: SqlValue[]): Row[] {
