@@ -57,13 +57,16 @@ describe('migrations', () => {
 });
 
 describe('transactions', () => {
-  test('uses WAL with synchronous=FULL', async () => {
+  test('uses WAL with synchronous=FULL and temp_store=MEMORY', async () => {
     const database = await createDevice().openDatabase();
     expect(await database.execute('PRAGMA journal_mode')).toEqual([
       { journal_mode: 'wal' },
     ]);
     expect(await database.execute('PRAGMA synchronous')).toEqual([
       { synchronous: 2 },
+    ]);
+    expect(await database.execute('PRAGMA temp_store')).toEqual([
+      { temp_store: 2 },
     ]);
   });
 

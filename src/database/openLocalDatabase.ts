@@ -64,6 +64,8 @@ export async function openLocalDatabase(
   try {
     await database.execute('PRAGMA journal_mode = WAL');
     await database.execute('PRAGMA synchronous = FULL');
+    // op-sqlite sets no temporary directory, and on Android SQLite's default ones are not writable.
+    await database.execute('PRAGMA temp_store = MEMORY');
     await runMigrations(database, migrations);
     return database;
   } catch (error) {
