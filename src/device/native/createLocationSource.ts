@@ -17,6 +17,7 @@ const WATCH_OPTIONS: Geolocation.GeoWatchOptions = {
   interval: 1000,
   fastestInterval: 1000,
   // The Play services provider checks location settings first, which can fail without a network.
+  // The library's patch makes this option select the GPS provider.
   forceLocationManager: true,
   showsBackgroundLocationIndicator: true,
 };
