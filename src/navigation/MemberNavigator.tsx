@@ -26,7 +26,8 @@ export function MemberNavigator(pendingLink: PendingLink) {
       ))}
       <Stack.Navigator
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back by default, which competes with dragging a map.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_SCREENS).map(([name, component]) => (
