@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { Image } from 'react-native';
 import { createThemedStyles, RADIUS } from '../../theme';
 import type { PhotoSource } from '../../usecases/importPhoto';
-import { FooterButton, Icon, PressableSurface, Row, Sheet } from '../ui';
+import { PhotoViewer } from '../records/PhotoViewer';
+import { Icon, PressableSurface, Row } from '../ui';
 
 const ADD_BUTTONS = [
   { source: 'camera', icon: 'camera-outline', label: 'Take a photo' },
@@ -21,7 +22,7 @@ export interface PhotoGridProps {
   onRemove?(photoId: string): void;
 }
 
-/** Thumbnails that open in a sheet. */
+/** Thumbnails that open in the photo viewer. */
 export function PhotoGrid({
   photos,
   isAdding,
@@ -29,9 +30,7 @@ export function PhotoGrid({
   onRemove,
 }: PhotoGridProps) {
   const styles = useStyles();
-  const [openIndex, setOpenIndex] = useState(-1);
-  const openPhoto = photos[openIndex];
-  const closePhoto = () => setOpenIndex(-1);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
   return (
     <Row canWrap>
       {photos.map(({ id, uri }, index) => (
@@ -65,31 +64,13 @@ export function PhotoGrid({
             />
           </PressableSurface>
         ))}
-      {openPhoto && (
-        <Sheet
-          title={`Photo ${openIndex + 1} of ${photos.length}`}
-          onDismiss={closePhoto}
-          footer={
-            onRemove && (
-              <FooterButton
-                variant="outlined"
-                tone="danger"
-                icon="trash-can-outline"
-                label="Remove photo"
-                onPress={() => {
-                  closePhoto();
-                  onRemove(openPhoto.id);
-                }}
-              />
-            )
-          }
-        >
-          <Image
-            source={{ uri: openPhoto.uri }}
-            resizeMode="contain"
-            style={[styles.fullPhoto, styles.photoTile]}
-          />
-        </Sheet>
+      {openIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={openIndex}
+          onDismiss={() => setOpenIndex(null)}
+          onRemove={onRemove}
+        />
       )}
     </Row>
   );
@@ -109,5 +90,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.primary,
   },
-  fullPhoto: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.card },
 }));

@@ -2,9 +2,8 @@ import { LIMITS, RefusalError } from '@swathline/domain';
 import { useWatch } from 'react-hook-form';
 import { useMemberServices } from '../../context/SessionContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePermission } from '../../hooks/usePermission';
-import { getPhotoPath } from '../../services/memberPaths';
+import { usePhotoUris } from '../../hooks/usePhotoUris';
 import { removePhotoFiles } from '../../services/recording/photoStorage';
 import { importPhoto, type PhotoSource } from '../../usecases/importPhoto';
 import { useConfirm } from '../ui';
@@ -16,24 +15,6 @@ const UNAVAILABLE_MESSAGES: Record<PhotoSource, string> = {
   library: 'Your photos are not available. You can save without them.',
 };
 
-function useLocalPhotoUris(photoIds: readonly string[]) {
-  return useLocalQuery({
-    queryKey: ['localPhotoUris', photoIds],
-    topics: [],
-    keepsPreviousData: true,
-    async read({ adapters, memberId }) {
-      const urisById: Record<string, string> = {};
-      for (const id of photoIds) {
-        const path = getPhotoPath(memberId, id);
-        if (await adapters.fileStorage.getByteLength(path)) {
-          urisById[id] = await adapters.fileStorage.getDisplayUri(path);
-        }
-      }
-      return urisById;
-    },
-  }).data;
-}
-
 /** Adds and removes the form's unsaved photos. `writeDraft` resolves true once the form's values are stored. */
 export function useFormPhotos(
   { control, getValues, setValue }: RecordForm,
@@ -44,7 +25,7 @@ export function useFormPhotos(
   const camera = usePermission('camera');
   const confirm = useConfirm();
   const photoIds = useWatch({ control, name: 'photos' }).map(({ id }) => id);
-  const urisById = useLocalPhotoUris(photoIds);
+  const photos = usePhotoUris(photoIds);
 
   const add = useAsyncAction(async (source: PhotoSource) => {
     // Android may kill the app while a picker is open.
@@ -89,7 +70,7 @@ export function useFormPhotos(
   });
 
   return {
-    photos: photoIds.map(id => ({ id, uri: urisById?.[id] })),
+    photos,
     isAdding: add.isPending,
     onAdd: add.run,
     onRemove: remove.run,

@@ -7,6 +7,7 @@ import {
   computeFitBounds,
   MapView,
 } from '../map';
+import { usePartialCoverageFeatures } from '../records/useRecordMedia';
 import { RecordingNotices } from './RecordingNotices';
 
 /** Keeps the start of each turn, and the hazards at the field's edge, in view. */
@@ -18,6 +19,7 @@ export function RecordingMap({ recording }: { recording: Recording }) {
     coverage.subscribe,
     coverage.getSnapshot,
   );
+  const earlierFeatures = usePartialCoverageFeatures(recording.draft.jobId);
   const settledShapes = snapshot?.settled;
   const settledFeatures = useMemo(
     () => settledShapes && buildTrackFeatures(settledShapes),
@@ -42,6 +44,7 @@ export function RecordingMap({ recording }: { recording: Recording }) {
       {...constantProps}
       features={[
         boundaryFeatures,
+        ...earlierFeatures,
         settledFeatures,
         snapshot && buildTrackFeatures(snapshot.recent),
       ]}

@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
 import { useToday } from '../../hooks/useClock';
 import { DateTimeInput, EqualColumns, Row } from '../ui';
 import { getPresetRanges, type DateRange } from './dateRanges';
@@ -18,6 +19,14 @@ export function DateRangeInputs({
   onPresetSelect = onChange,
 }: DateRangeInputsProps) {
   const presets = Object.entries(getPresetRanges(useToday()));
+  const [chosenLabel, setChosenLabel] = useState('This month');
+  // Early in a month or a year, several presets are the same range.
+  const matchingLabels = presets
+    .filter(([, preset]) => isEqual(preset, range))
+    .map(([label]) => label);
+  const activeLabel = matchingLabels.includes(chosenLabel)
+    ? chosenLabel
+    : matchingLabels[0];
   return (
     <>
       <Row canWrap role="radiogroup" aria-label="Period">
@@ -26,8 +35,11 @@ export function DateRangeInputs({
             key={label}
             role="radio"
             label={label}
-            isActive={isEqual(preset, range)}
-            onPress={() => onPresetSelect(preset)}
+            isActive={label === activeLabel}
+            onPress={() => {
+              setChosenLabel(label);
+              onPresetSelect(preset);
+            }}
           />
         ))}
       </Row>

@@ -17,6 +17,7 @@ import {
   Screen,
   ScreenScrollView,
   SectionCard,
+  useConfirm,
 } from '../ui';
 import { RecordHistorySection } from './RecordHistorySection';
 import { RecordMap } from './RecordMap';
@@ -31,10 +32,14 @@ import { useRecordActions } from './useRecordActions';
 import { useRecordDetails } from './useRecordDetails';
 import { useRecordDownload } from './useRecordMedia';
 
-function RecordContent({ details }: { details: RecordDetails }) {
+interface RecordContentProps {
+  details: RecordDetails;
+  download: ReturnType<typeof useRecordDownload>;
+}
+
+function RecordContent({ details, download }: RecordContentProps) {
   const { record } = details;
-  const { isDownloading, hasFailed, retryDownload } =
-    useRecordDownload(details);
+  const { isDownloading, hasFailed, retryDownload } = download;
   const photos = usePhotoUris(
     listRecordPhotos(record, details.photos).map(({ id }) => id),
   );
@@ -73,6 +78,24 @@ function LoadedRecord({ details }: { details: RecordDetails }) {
   const navigation = useAppNavigation();
   const actions = useRecordActions(details);
   const shareReport = useUseCase(shareRecordReport);
+  const download = useRecordDownload(details);
+  const confirm = useConfirm();
+
+  async function confirmAndShare() {
+    const shouldShare =
+      !download.isDownloading ||
+      (await confirm({
+        title: 'Still downloading',
+        message:
+          'A report shared now will be missing the track or some photos.',
+        confirmLabel: 'Share now',
+        cancelLabel: 'Wait',
+      }));
+    if (shouldShare) {
+      await shareReport.run(record);
+    }
+  }
+
   return (
     <Screen
       title={record.fieldName}
@@ -103,7 +126,7 @@ function LoadedRecord({ details }: { details: RecordDetails }) {
           <FooterButton
             label="Share report"
             isLoading={shareReport.isPending}
-            onPress={() => shareReport.run(record)}
+            onPress={confirmAndShare}
           />
         </>
       }
@@ -116,7 +139,7 @@ function LoadedRecord({ details }: { details: RecordDetails }) {
           details={details}
           onMarkReviewed={actions.markReviewed}
         />
-        <RecordContent details={details} />
+        <RecordContent details={details} download={download} />
       </ScreenScrollView>
     </Screen>
   );

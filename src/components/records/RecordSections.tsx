@@ -116,7 +116,8 @@ export function RecordFactsSection({ record }: RecordSectionProps) {
     [
       record.method === 'aerial' ? 'airplane' : 'tractor-variant',
       record.applicatorName,
-      `${getMethodVocabulary(record).rigLabel} ${record.rigId} · License ${record.licenceNo}`,
+      `${getMethodVocabulary(record).rigLabel} ${record.rigId}`,
+      `License ${record.licenceNo}`,
       record.pilotCertificateNo &&
         `Pilot certificate ${record.pilotCertificateNo}`,
     ],

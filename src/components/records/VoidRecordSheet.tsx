@@ -65,7 +65,7 @@ export function VoidRecordSheet({ record, onClose }: VoidRecordSheetProps) {
   return (
     <Sheet
       title="Void this record?"
-      subtitle="It stays on file, marked void, and leaves exports. This cannot be undone."
+      subtitle="It stays on file, marked void, and is left out of exports. This cannot be undone."
       onDismiss={dismissSheet}
       footer={
         <FooterButton

@@ -1,4 +1,3 @@
-import { usePhotoUris } from '../../hooks/usePhotoUris';
 import type { PhotoGridProps } from '../recordForm/PhotoGrid';
 import { useFormPhotos } from '../recordForm/useFormPhotos';
 import type { RecordForm } from '../recordForm/useRecordForm';
@@ -12,7 +11,6 @@ export function useAmendmentPhotos(
   const grid = useFormPhotos(form, async () => canStoreDraft);
   return {
     ...grid,
-    photos: usePhotoUris(grid.photos.map(({ id }) => id)),
     onRemove(photoId) {
       if (savedPhotoIds.includes(photoId)) {
         form.setValue(

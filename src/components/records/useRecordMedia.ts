@@ -76,7 +76,7 @@ export function useRecordDownload(details: RecordDetails) {
     queryFn: ({ signal }) => downloadRecordFiles(services, files, signal),
   });
   return {
-    isDownloading: query.isFetching,
+    isDownloading: isOnline && query.isFetching,
     hasFailed: !query.isFetching && !query.data,
     retryDownload: isOnline ? () => void query.refetch() : undefined,
   };
