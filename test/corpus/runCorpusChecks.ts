@@ -29,7 +29,7 @@ async function runCorpusChecks(
   const manifest = manifestSchema.parse(
     JSON.parse(await readFile(resolve(directory, 'manifest.json'), 'utf8')),
   );
-  const counts = { passed: 0, failed: 0, skipped: 0 };
+  const counts = { passed: 0, failed: 0 };
   for (const entry of [...manifest, GEODESY_ENTRY].filter(({ file }) =>
     file.includes(pathFilter),
   )) {
@@ -44,12 +44,10 @@ async function runCorpusChecks(
         error => reportResult('failed', error),
       );
     } else {
-      reportResult('skipped', 'no check for this kind');
+      reportResult('failed', 'no check for this kind');
     }
   }
-  console.log(
-    `${counts.passed} passed, ${counts.failed} failed, ${counts.skipped} skipped`,
-  );
+  console.log(`${counts.passed} passed, ${counts.failed} failed`);
   return counts.failed === 0 && counts.passed > 0;
 }
 

@@ -1,7 +1,6 @@
 import type { Operation } from '@swathline/domain';
 import { Option } from 'commander';
 import type { ServiceContext } from '../context';
-import { listOperations } from '../repositories/operations';
 
 export interface OperationOption {
   operation?: string;
@@ -23,6 +22,7 @@ export async function resolveOperation(
   { database }: ServiceContext,
   reference?: string,
 ): Promise<Operation> {
+  const { listOperations } = await import('../repositories/operations');
   const operations = await listOperations(database);
   if (operations.length === 0) {
     throw new Error('There is no operation yet. Run create-operation first.');

@@ -1,14 +1,9 @@
 import { resolve } from 'node:path';
 import { Command, CommanderError } from 'commander';
 import { parseDatabaseConfig, type Environment } from '../config';
-import {
-  closeServiceContext,
-  openServiceContext,
-  type ServiceContext,
-} from '../context';
-import { createLogger } from '../createLogger';
+import type { ServiceContext } from '../context';
 import { describeError } from '../describeError';
-import { COMMAND_DEFINITIONS } from './commands';
+import { loadCommandDefinitions } from './commands';
 import type { CliDependencies } from './types';
 
 /** Runs one admin command and returns the exit code. */
@@ -19,6 +14,8 @@ export async function runCli(
 ): Promise<number> {
   let context: ServiceContext | undefined;
   async function getContext(): Promise<ServiceContext> {
+    const { openServiceContext } = await import('../context');
+    const { createLogger } = await import('../createLogger');
     context ??= await openServiceContext(
       parseDatabaseConfig(environment),
       createLogger('warn', process.stderr),
@@ -39,7 +36,9 @@ export async function runCli(
       writeOut: text => output.printLine(text.trimEnd()),
       writeErr: text => output.printError(text.trimEnd()),
     });
-  for (const defineCommand of COMMAND_DEFINITIONS) {
+  for (const defineCommand of await loadCommandDefinitions(
+    commandArguments[0],
+  )) {
     defineCommand(program, { ...output, getContext, resolvePath });
   }
 
@@ -54,6 +53,7 @@ export async function runCli(
     return 1;
   } finally {
     if (context) {
+      const { closeServiceContext } = await import('../context');
       await closeServiceContext(context);
     }
   }

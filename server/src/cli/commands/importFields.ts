@@ -10,7 +10,6 @@ import {
 } from '@swathline/domain';
 import { sumBy } from 'es-toolkit';
 import { ImportRunner } from '../../importers/ImportRunner';
-import { importFields } from '../../services/importFields';
 import { addImportOptions, type ImportOptions } from '../importArguments';
 import {
   createOperationOption,
@@ -74,6 +73,7 @@ async function runImport(
   }));
   let result;
   if (!options.dryRun) {
+    const { importFields } = await import('../../services/importFields');
     const context = await cli.getContext();
     const { id: operationId } = await resolveOperation(
       context,

@@ -7,7 +7,6 @@ import {
   readObstacleFiles,
   type ObstacleBatchConsumer,
 } from '../../importers/obstacles/readObstacleFiles';
-import { importObstacles } from '../../services/importObstacles';
 import { addImportOptions, type ImportOptions } from '../importArguments';
 import type { CliDependencies, CommandDefinition } from '../types';
 
@@ -41,6 +40,7 @@ async function runImport(
   options: Options,
 ) {
   const date = calendarDateSchema.optional().parse(options.date);
+  const { importObstacles } = await import('../../services/importObstacles');
   return importObstacles(
     await cli.getContext(),
     async (consumeBatch, previousFileDate = '') => {

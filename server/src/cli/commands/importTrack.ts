@@ -2,9 +2,7 @@ import { basename } from 'node:path';
 import { formatCount, idSchema, LIMITS } from '@swathline/domain';
 import { ImportRunner } from '../../importers/ImportRunner';
 import type { ParsedLog } from '../../importers/importTasks';
-import { importAsAppliedLog } from '../../services/importAsAppliedLog';
 import { addImportOptions, type ImportOptions } from '../importArguments';
-import { resolveMember } from '../memberArguments';
 import type { CliDependencies, CommandDefinition } from '../types';
 
 interface Options extends ImportOptions {
@@ -27,6 +25,9 @@ async function runImport(
       "Set --record to the record's id and --email to its author or a dispatcher, or use --dry-run.",
     );
   }
+  const { importAsAppliedLog } =
+    await import('../../services/importAsAppliedLog');
+  const { resolveMember } = await import('../memberArguments');
   const context = await cli.getContext();
   const actor = await resolveMember(context, email);
   const fileName = basename(path).slice(-LIMITS.nameLength);
