@@ -9,6 +9,7 @@ import { partition } from 'es-toolkit';
 import type { Geometry, Position } from 'geojson';
 import { groupRings } from '../formats/groupRings';
 import { flattenGeometry, toLonLat } from '../formats/layer';
+import { removeSliverLoops } from './removeSliverLoops';
 
 /** A line that was traced by hand or driven rarely ends exactly on its first vertex. */
 const CLOSING_TOLERANCE_M = 5;
@@ -29,7 +30,14 @@ function isClosedLine(line: LonLat[]): boolean {
 }
 
 function validateRings(coordinates: LonLat[][]): ExtractedPart {
-  const result = validateBoundary({ type: 'Polygon', coordinates });
+  const original = validateBoundary({ type: 'Polygon', coordinates });
+  const repairedRings =
+    !original.isValid &&
+    original.problem === 'self_intersection' &&
+    removeSliverLoops(coordinates);
+  const result = repairedRings
+    ? validateBoundary({ type: 'Polygon', coordinates: repairedRings })
+    : original;
   return result.isValid
     ? {
         boundary: result.boundary,

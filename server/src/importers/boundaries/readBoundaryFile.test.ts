@@ -67,6 +67,14 @@ test.each(
     ),
     'KML with a namespace prefix': KML.replace(/<(\/?)(?=\w)/g, '<$1kml:'),
     'KML with a byte order mark': `\uFEFF${KML}`,
+    'KML in UTF-16': Buffer.from(`\uFEFF${KML}`, 'utf16le'),
+    'KML with commas between tuples': buildKml(
+      buildKmlPolygon(BOUNDARY, ring => ring.join(', ')),
+    ),
+    'ArcGIS KML with an undeclared prefix': KML.replace(
+      '<Document>',
+      '<Document xsi:schemaLocation="kml22.xsd">',
+    ),
     'a closed line': buildKml(
       `<LineString><coordinates>${RING.join(' ')}</coordinates></LineString>`,
     ),
@@ -106,6 +114,43 @@ describe('rings', () => {
       ),
     ).toEqual([120]);
   });
+
+  test('a KML hole never becomes the outer ring', () => {
+    const hole = `<innerBoundaryIs><LinearRing><coordinates>${buildRing(40).join(' ')}</coordinates></LinearRing></innerBoundaryIs>`;
+    const polygons = [
+      buildKmlPolygon(BOUNDARY),
+      buildKmlPolygon(BOUNDARY, () => ''),
+    ];
+    expect(
+      readAcres(
+        buildKml(...polygons).replaceAll('<Polygon>', `<Polygon>${hole}`),
+      ),
+    ).toEqual([120]);
+  });
+
+  test.each([
+    [1e-5, [120, 10]],
+    [1e-3, [10]],
+  ])(
+    'a corner loop of %d° leaves fields of %j ac',
+    (sizeDeg, expectedAcres) => {
+      // The west and south edges overshoot the south-west corner and cross there.
+      const [lon, lat] = RING[0]!;
+      const ring = [
+        [lon - sizeDeg, lat],
+        ...RING.slice(1, -1),
+        [lon, lat - sizeDeg],
+      ];
+      expect(
+        readAcres(
+          buildGeoJson([
+            [{ type: 'Polygon', coordinates: [ring, buildRing(40)] }],
+            [buildBoundary(10)],
+          ]),
+        ),
+      ).toEqual(expectedAcres);
+    },
+  );
 
   test('shapefile rings of any order and winding group into parts, holes and islands', () => {
     const rings = [
@@ -158,24 +203,55 @@ describe('projections', () => {
     ).toEqual([247.3]);
   });
 
-  test('NAD27 is shifted to within 5 m of the position that GDAL computes', () => {
-    const prj = buildUtm14Prj(
-      '"D_North_American_1927",SPHEROID["Clarke_1866",6378206.4,294.9786982]',
-    );
-    const { fields } = readContent(
+  const readCentroid = (prj: string, [x, y] = [540_000, 4_500_000]) =>
+    readContent(
       buildZip({
-        ...buildLayer([buildSquare(539_900, 4_499_900, 200)]),
+        ...buildLayer([buildSquare(x - 100, y - 100, 200)]),
         'fields.prj': prj,
       }),
+    ).fields[0]?.centroid;
+
+  test.each([
+    [
+      '"D_North_American_1927",\n  SPHEROID["Clarke_1866",6378206.4,294.9786982]',
+      [-98.527251, 40.651785],
+    ],
+    [
+      '"D_South_American_1969",SPHEROID["GRS_1967_Truncated",6378160,298.25]',
+      [-98.527551, 40.649417],
+    ],
+  ])(
+    'the datum %j is shifted to within 5 m of the position that GDAL computes',
+    (datum, expected) => {
+      expect(readCentroid(buildUtm14Prj(datum))).toEqual(
+        expected.map(degrees => expect.closeTo(degrees, 4)),
+      );
+    },
+  );
+
+  test('a south-oriented grid counts west and south', () => {
+    const prj = buildUtm14Prj(
+      '"D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]',
+      '"Meter",1',
+      0,
+    ).replace('Transverse_Mercator', '$&_South_Orientated');
+    expect(readCentroid(prj, [40_000, 3_000_000])).toEqual(
+      [-99.403598, -27.12189].map(degrees => expect.closeTo(degrees, 4)),
     );
-    expect(fields[0]?.centroid).toEqual([
-      expect.closeTo(-98.527251, 4),
-      expect.closeTo(40.651785, 4),
-    ]);
+  });
+
+  test('a local datum without a known shift is refused', () => {
+    expect(() =>
+      readCentroid(
+        buildUtm14Prj(
+          '"D_Tokyo",SPHEROID["Bessel_1841",6377397.155,299.1528128]',
+        ),
+      ),
+    ).toThrow('fields.prj is not supported');
   });
 });
 
-test.each([undefined, '1252', '88591'])(
+test.each([undefined, 'System', '1252', '88591'])(
   'decodes a single-byte .dbf with cpg=%s',
   cpg => {
     const layer = omit(buildLayer([RING], 'Pe?a'), ['fields.cpg']);

@@ -1,7 +1,8 @@
-import { isValidLonLat } from '@swathline/domain';
+import { isValidLonLat, type LonLat } from '@swathline/domain';
 import proj4 from 'proj4';
 import epsgDefinitions from 'proj4js-definitions';
 import { createImportRefusal } from '../createImportRefusal';
+import { addDatumShift } from './addDatumShift';
 import {
   flattenGeometry,
   listPositions,
@@ -9,8 +10,8 @@ import {
   type LayerFeature,
 } from './layer';
 
-/** EPSG:1173, the mean shift for the contiguous US (10 m). proj4 ships no NAD27 grid. */
-const NAD27_SHIFT_M = '-8,160,176';
+/** South African Lo grids, whose axes point west and south. proj4 ignores that. */
+const SOUTH_ORIENTED = /South[_ ]Orientated|\+axis=wsu/i;
 
 const createProjectionRefusal = (name: string) =>
   createImportRefusal(
@@ -21,15 +22,6 @@ function listFeaturePositions(features: LayerFeature[]) {
   return features.flatMap(({ geometry }) =>
     flattenGeometry(geometry).flatMap(listPositions),
   );
-}
-
-function addNad27Shift(definition: string): string {
-  return definition
-    .replace('+datum=NAD27', `+ellps=clrk66 +towgs84=${NAD27_SHIFT_M}`)
-    .replace(
-      /DATUM\["\w*North_American\w*1927",(SPHEROID\[[^[\]]*(?:\[[^\]]*\])?\])/i,
-      `DATUM["Shifted",$1,TOWGS84[${NAD27_SHIFT_M}]`,
-    );
 }
 
 /** Accepts "EPSG:25833" and its URN and URL forms. Returns null for WGS84 degrees. */
@@ -54,10 +46,22 @@ export function reprojectFeatures(
   const positions = listFeaturePositions(features).filter(position =>
     toLonLat(position).every(Number.isFinite),
   );
+  const sign = SOUTH_ORIENTED.test(definition) ? -1 : 1;
   try {
-    const converter = proj4(addNad27Shift(definition), 'WGS84');
+    const converter = proj4(
+      // proj4 ignores this ESRI parameter name and would use 0°.
+      addDatumShift(definition).replace(
+        /"Longitude_Of_Origin"/i,
+        '"Central_Meridian"',
+      ),
+      'WGS84',
+    );
     for (const position of positions) {
-      [position[0], position[1]] = converter.forward(toLonLat(position));
+      const [x, y] = toLonLat(position);
+      [position[0], position[1]] = converter.forward([
+        sign * x,
+        sign * y,
+      ] as LonLat);
     }
   } catch {
     throw createProjectionRefusal(sourceName);

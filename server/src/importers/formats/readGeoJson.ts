@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { Geometry } from 'geojson';
 import { z } from 'zod';
 import { createImportRefusal, parseOrRefuse } from '../createImportRefusal';
@@ -77,7 +78,7 @@ const legacyCrsSchema = z
 /** Returns null for JSON that is not GeoJSON. */
 export function readGeoJson(content: Buffer): LayerFeature[] | null {
   return parseOrRefuse('This GeoJSON file', () => {
-    const document: unknown = JSON.parse(new TextDecoder().decode(content));
+    const document: unknown = JSON.parse(legacyHookDecode(content));
     const features = documentSchema.safeParse(document).data;
     if (!features) {
       return null;

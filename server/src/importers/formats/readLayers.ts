@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { attempt, compact } from 'es-toolkit';
 import { z } from 'zod';
 import { createImportRefusal } from '../createImportRefusal';
@@ -22,9 +23,9 @@ const unitSidecarSchema = z
   );
 
 function readTextLayer(name: string, content: Buffer): Layer | null {
-  const prefix = content.toString('utf8', 0, 1000).trimStart();
+  const prefix = legacyHookDecode(content.subarray(0, 10_000)).trimStart();
   if (prefix.startsWith('<')) {
-    return readXmlLayer(name, content);
+    return readXmlLayer(name, content, prefix);
   }
   const features = /^(\[\s*)?\{/.test(prefix) ? readGeoJson(content) : null;
   return features && { name, format: 'geojson', features };

@@ -60,11 +60,10 @@ function readGeometries(shp: Buffer): (Geometry | null)[] {
 
 /** Many writers leave the language driver at its default whatever the encoding, so valid UTF-8 overrides it. */
 function getCodePage(dbf: Buffer, records: Buffer, cpg?: Buffer): string {
-  if (cpg?.length) {
-    return cpg
-      .toString()
-      .trim()
-      .replace(/^(ISO)?\W?8859\W?/i, 'iso-8859-');
+  const label = cpg?.toString().trim();
+  // QGIS writes "System", which names no code page.
+  if (label && label !== 'System') {
+    return label.replace(/^(ISO)?\W?8859\W?/i, 'iso-8859-');
   }
   return isUtf8(records)
     ? 'utf-8'

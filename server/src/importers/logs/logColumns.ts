@@ -14,9 +14,9 @@ import {
 /** Each pattern matches a normalized header; its group captures the unit. */
 const COLUMN_PATTERNS = {
   latitude:
-    /^(?:gps|gnss|position|decimal)?lat(?:itude)?(?:dd|dec|decimal|deg|degs|degrees|wgs84|n|y)*$/,
+    /^(?:gps|gnss|position|decimal)?lat(?:itude)?(?:dd|dec|decimal|deg|degs|degrees|wgs84|ns|n|y)*$/,
   longitude:
-    /^(?:gps|gnss|position|decimal)?(?:lon|long|lng|longitude)(?:dd|dec|decimal|deg|degs|degrees|wgs84|e|x)*$/,
+    /^(?:gps|gnss|position|decimal)?(?:lon|long|lng|longitude)(?:dd|dec|decimal|deg|degs|degrees|wgs84|ew|e|x)*$/,
   y: /^(?:point|gps)?y(?:coord|coordinate)?$/,
   x: /^(?:point|gps)?x(?:coord|coordinate)?$/,
   time: /^(?:iso|gps|utc|gmt|local|lcl|log)?(?:date)?time(?:stamp)?(?:utc|gmt|z|local|iso|s|ms|hhmmss)?$/,
@@ -26,7 +26,7 @@ const COLUMN_PATTERNS = {
   swathWidth: /^(?:swathwidth|swathwdth|swthwdth|swath|boomwidth|width)(.*)$/,
   spray:
     /^(?:is)?(?:spray|sprayer|spraying|boom|booms|master|applying|valve|onoff)(?:on|onoff|state|status|stat|switch|flag)?$/,
-  rate: /^(?:(?:as)?(?:applied|appld|application|app|actual|act|spray|flow)(?:rate?|rt)|rateapplied|rtapd|rate(?:$|gal|gpa|lb|lha|kg|mass|vol))/,
+  rate: /^(?:(?:as|vr)?(?:applied|appld|application|app|actual|act|spray|flow)(?:rate?|rt)|rate(?:app|act)|rtapd|gpa$|rate(?:$|gal|gpa|lb|lha|kg|mass|vol))/,
   section: /^section(?:id|no|number)?$/,
 };
 

@@ -1,5 +1,6 @@
 import {
   isValidLonLat,
+  normalizeColumnName,
   parseCoordinates,
   type LonLat,
 } from '@swathline/domain';
@@ -23,6 +24,19 @@ function findPositionIndexes(names: string[]) {
   return lon && lat
     ? { lonIndex: names.indexOf(lon.name), latIndex: names.indexOf(lat.name) }
     : null;
+}
+
+/** GPS loggers write the hemisphere in the next column, headed N/S or E/W, and some also write the sign. */
+function createCoordinateReader(names: string[], index: number) {
+  const hasHemisphereColumn = /^(ns|ew)$/.test(
+    normalizeColumnName(names[index + 1] ?? ''),
+  );
+  return (cells: string[]) => {
+    const text = cells[index] ?? '';
+    return hasHemisphereColumn && /^[SW]$/i.test(cells[index + 1] ?? '')
+      ? text.replace(/^-?/, '-')
+      : text;
+  };
 }
 
 function parsePosition(
@@ -57,6 +71,8 @@ export function readCsvLayer(name: string, content: Buffer): Layer {
     );
   }
   const { lonIndex, latIndex } = findPositionIndexes(header.names)!;
+  const readLongitude = createCoordinateReader(header.names, lonIndex);
+  const readLatitude = createCoordinateReader(header.names, latIndex);
   const knownColumns = Object.values(findLogColumns(header.names))
     .flat()
     .map(column => [column.name, header.names.indexOf(column.name)] as const);
@@ -73,7 +89,7 @@ export function readCsvLayer(name: string, content: Buffer): Layer {
     throw createCorruptionRefusal('This CSV file');
   }
   const features = rows.flatMap((cells, index): LayerFeature | [] => {
-    const [lonText = '', latText = ''] = [cells[lonIndex], cells[latIndex]];
+    const [lonText, latText] = [readLongitude(cells), readLatitude(cells)];
     const isSummaryRow = /^(#|(grand )?totals?\b|sum\b|average\b)/i.test(
       cells[0] ?? '',
     );

@@ -54,6 +54,10 @@ test.each(
       '40.5,-98.5',
       '40 30.0 N,98 30.0 W',
     ),
+    'hemisphere columns': CSV.replace('lat,lon', 'lat,N/S,lon,E/W')
+      .replace('-98.5', 'N,98.5,W')
+      .replace('-98.25', 'N,-98.25,W'),
+    'two GPX tracks and a point without a position': `<gpx><trk><trkseg><trkpt lat="40.5" lon="-98.5"><time>${FIRST_TIME}</time></trkpt><trkpt/></trkseg></trk><trk><trkseg><trkpt lat="40.75" lon="-98.25"><time>${SECOND_TIME}</time></trkpt></trkseg></trk></gpx>`,
     'a negative number in parentheses': CSV.replace('-98.5', '(98.5)'),
     'rows without a fix': `${CSV}0,0,${SECOND_TIME}\n,,${SECOND_TIME}\n`,
     'local month-first times': replaceTimes(
@@ -92,6 +96,9 @@ test.each(
 test.each([
   ['Spray', 'ON', 'off'],
   ['Boom State', '1', '0'],
+  ['VRAPPRATEV', '12.8', '0'],
+  ['Rate_Appld', '17.9', '0'],
+  ['GPA', '2', '0'],
   ['Applied Rate (gal/ac)', '2.5', '0.0'],
 ])('takes the spray state from the column %s', (column, onValue, offValue) => {
   const { points } = readContent(
