@@ -1,12 +1,26 @@
 import type { LonLat, Polygon } from '@swathline/domain';
 import { mapValues } from 'es-toolkit';
 import { zipSync } from 'fflate';
+import { writeShapefileLayer } from '../../domain/src/cockpit/writeShapefileLayer';
 
 export function buildZip(files: Record<string, Uint8Array | string>): Buffer {
   return Buffer.from(
     zipSync(mapValues(files, content => Buffer.from(content))),
   );
 }
+
+export const buildSquare = (x: number, y: number, size: number): LonLat[] => [
+  [x, y],
+  [x, y + size],
+  [x + size, y + size],
+  [x + size, y],
+  [x, y],
+];
+
+export const buildLayer = (parts: LonLat[][], name = 'North') =>
+  writeShapefileLayer('fields', 'polygon', [
+    { parts, attributes: { NAME: name } },
+  ]);
 
 export function buildGeoJson(
   features: [geometry: object | null, properties?: object][],

@@ -62,10 +62,6 @@ export function toLonLat([lon, lat]: Position): [number, number] {
 
 /** The empty string for null, NaN and nested values. */
 export function formatPropertyValue(value: unknown): string {
-  if (value instanceof Date) {
-    // The .dbf parser returns local midnight, and the year 1899 for an empty cell.
-    return value.getFullYear() > 1899 ? value.toLocaleDateString('sv-SE') : '';
-  }
   const isScalar =
     typeof value === 'string' ||
     typeof value === 'boolean' ||
