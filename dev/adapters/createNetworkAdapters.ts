@@ -81,13 +81,16 @@ export function createNetworkAdapters(
       async uploadFile(request) {
         const { url, method, headers, path, signal, onProgress } = request;
         const content = await fileStorage.readBlob(path);
-        const response = await deviceFetch(url, {
-          method,
-          headers,
-          signal,
-          body: createUploadBody(content, request),
-        });
-        onProgress?.(content.size);
+        const response = await deviceFetch(
+          url,
+          {
+            method,
+            headers,
+            signal,
+            body: createUploadBody(content, request),
+          },
+          fraction => onProgress?.(Math.round(fraction * content.size)),
+        );
         return { status: response.status, bodyText: await response.text() };
       },
       async downloadFile({ url, headers, path, signal, onProgress }) {
