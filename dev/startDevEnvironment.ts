@@ -11,7 +11,10 @@ import {
   CACHE_DIRECTORY,
   createViteConfig,
 } from './environment/createViteConfig';
-import { ensureDevDatabase } from './environment/ensureDevDatabase';
+import {
+  ensureDevDatabase,
+  extractDatabaseName,
+} from './environment/ensureDevDatabase';
 import { getTileVariables } from './tiles/getTileVariables';
 
 const HOST = '127.0.0.1';
@@ -23,7 +26,7 @@ async function startDevEnvironment(): Promise<void> {
   const harnessPort = apiPort + 1;
   const harnessUrl = `http://${HOST}:${harnessPort}`;
 
-  const database = await ensureDevDatabase();
+  const database = await ensureDevDatabase(extractDatabaseName());
   const mail = await startMailCapture({ port: apiPort + 2 });
   const server = await startServer(
     parseConfig({
@@ -41,7 +44,7 @@ async function startDevEnvironment(): Promise<void> {
     }),
   );
 
-  // Seeding runs while Vite pre-bundles the dependencies.
+  // Seeding runs while Vite bundles the app.
   const environmentPromise = seedDemoOperation(server, DEMO_PASSWORD);
   const harnessConfig = mergeConfig(createViteConfig('development'), {
     plugins: [
@@ -50,18 +53,21 @@ async function startDevEnvironment(): Promise<void> {
         getEnvironment: () => environmentPromise,
       }),
     ],
+    // Unbundled, each frame requests about a thousand modules on every load.
+    experimental: { bundledDev: true },
+    build: { rolldownOptions: { experimental: { devMode: { lazy: false } } } },
     server: {
       host: HOST,
       port: harnessPort,
       strictPort: true,
       proxy: createProxyOptions(server.url),
-      warmup: { clientFiles: ['device/bootDevice.tsx'] },
     },
   });
   const [{ logins }, harness] = await Promise.all([
     environmentPromise,
     createServer(harnessConfig).then(viteServer => viteServer.listen()),
   ]);
+  await database.markSeeded();
 
   closeWithGrace(async ({ err: error }) => {
     if (error) {

@@ -25,10 +25,6 @@ function createFilteredLogger(): Logger {
 export function createViteConfig(
   mode: 'development' | 'production',
 ): InlineConfig {
-  const define = {
-    global: 'globalThis',
-    __DEV__: String(mode === 'development'),
-  };
   const rolldownOptions = { checks: { bundlerTimings: false } };
   return {
     configFile: false,
@@ -39,24 +35,10 @@ export function createViteConfig(
     customLogger: createFilteredLogger(),
     clearScreen: false,
     plugins: [react()],
-    define,
+    define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
-    },
-    optimizeDeps: {
-      // Scanning every app module finds a library before a screen first imports it, which would reload the page.
-      entries: [
-        'index.html',
-        '../src/**/*.{ts,tsx}',
-        '!../src/device/native/**',
-        '!../src/**/*.test.*',
-      ],
-      exclude: ['@sqlite.org/sqlite-wasm'],
-      rolldownOptions: {
-        resolve: { extensions: EXTENSIONS },
-        transform: { define },
-      },
     },
     worker: { format: 'es', rolldownOptions },
     build: {

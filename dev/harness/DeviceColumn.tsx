@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
+import { useDeviceState } from '../simulator/useDeviceState';
 import { ControlButton } from './controls';
 import { DeviceFrame } from './DeviceFrame';
 import type { HarnessDevice } from './HarnessDevice';
@@ -16,9 +16,13 @@ export function DeviceColumn({
   onTogglePanel,
 }: DeviceColumnProps) {
   const { simulator, screenSize } = device;
-  const { isAirplaneMode, isSlowLink, isForeground, isAppRunning } = useStore(
-    simulator.store,
-  );
+  const { isAirplaneMode, isSlowLink, isForeground, isAppRunning } =
+    useDeviceState(simulator, [
+      'isAirplaneMode',
+      'isSlowLink',
+      'isForeground',
+      'isAppRunning',
+    ]);
   const [isRotated, setIsRotated] = useState(false);
   const [isDark, setIsDark] = useState(
     () => matchMedia('(prefers-color-scheme: dark)').matches,
@@ -62,7 +66,6 @@ export function DeviceColumn({
       />
       <footer className="toolbar">
         <ControlButton
-          isIconOnly
           icon="airplane"
           label="Airplane mode"
           isPressed={isAirplaneMode}

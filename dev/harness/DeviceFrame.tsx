@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useStore } from 'zustand';
+import { useDeviceState } from '../simulator/useDeviceState';
 import { Glyph } from './controls';
 import type { HarnessDevice, ScreenSize } from './HarnessDevice';
 
@@ -13,7 +13,12 @@ interface DeviceFrameProps {
 /** The app at its real screen size, scaled down to the space available. */
 export function DeviceFrame({ device, size, colorScheme }: DeviceFrameProps) {
   const { isAirplaneMode, isSlowLink, backgroundNotice, notifications } =
-    useStore(device.simulator.store);
+    useDeviceState(device.simulator, [
+      'isAirplaneMode',
+      'isSlowLink',
+      'backgroundNotice',
+      'notifications',
+    ]);
   const bezelRef = useRef<HTMLDivElement>(null);
   const [scale, setScale] = useState(1);
 
@@ -58,7 +63,7 @@ export function DeviceFrame({ device, size, colorScheme }: DeviceFrameProps) {
           ref={device.frameRef}
           name={device.name}
           title={`${device.label} screen`}
-          src={device.url}
+          src={device.initialUrl}
           {...size}
         />
         <div className="home-bar" />

@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import type { DeviceSimulator } from '../simulator/DeviceSimulator';
+import { useDeviceState } from '../simulator/useDeviceState';
 import { ControlButton, ControlGroup } from './controls';
 
 /** What the app has handed to the simulated operating system. */
@@ -10,7 +10,13 @@ export function DeviceOutput({ simulator }: { simulator: DeviceSimulator }) {
     backgroundNotice,
     isKeptAwake,
     notifications,
-  } = useStore(simulator.store);
+  } = useDeviceState(simulator, [
+    'lastOpenedUrl',
+    'clipboardText',
+    'backgroundNotice',
+    'isKeptAwake',
+    'notifications',
+  ]);
   return (
     <ControlGroup title="From the app">
       <dl>

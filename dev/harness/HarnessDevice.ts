@@ -7,6 +7,7 @@ import {
 import { capitalize, minBy } from 'es-toolkit';
 import { createRef } from 'react';
 import type { MapSnapshot } from '../adapters/map/MapRegistry';
+import type { DemoMemberKey } from '../demo/demoMembers';
 import type { HarnessEnvironment } from '../environment/harnessApi';
 import { DeviceSimulator } from '../simulator/DeviceSimulator';
 
@@ -20,21 +21,25 @@ export class HarnessDevice {
   readonly frameRef = createRef<HTMLIFrameElement>();
   readonly simulator: DeviceSimulator;
   readonly label: string;
-  readonly url: string;
+  readonly initialUrl: string;
 
   constructor(
     readonly environment: HarnessEnvironment,
     readonly name: string,
     readonly screenSize: ScreenSize,
+    /** The demo member that the device's first boot signs in. */
+    initialMemberKey: DemoMemberKey,
   ) {
     this.simulator = new DeviceSimulator(environment.storageId, name);
     this.label = capitalize(name);
-    this.url = `/?device=${name}`;
+    this.initialUrl = this.simulator.hasStoredState()
+      ? `/?device=${name}`
+      : this.getSignInUrl(initialMemberKey);
   }
 
   signIn(memberKey: string): void {
     this.frameRef.current?.contentWindow?.location.replace(
-      `${this.url}&member=${memberKey}`,
+      this.getSignInUrl(memberKey),
     );
   }
 
@@ -60,5 +65,9 @@ export class HarnessDevice {
         snapshot.viewport.center,
       ),
     );
+  }
+
+  private getSignInUrl(memberKey: string): string {
+    return `/?device=${this.name}&member=${memberKey}`;
   }
 }

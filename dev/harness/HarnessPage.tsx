@@ -10,6 +10,14 @@ import { SystemControls } from './SystemControls';
 
 type Panel = HarnessDevice | 'inbox';
 
+const WALKTHROUGH_STEPS = [
+  ['Send Sam a job', 'Tablet: Dispatch, New job'],
+  ['Lose signal', 'Phone: Airplane mode'],
+  ['Start recording', 'Then GPS & more, Fly the field'],
+  ['Stop and save', 'Add weather and photos'],
+  ['Regain signal', 'Tablet: Records has it, once'],
+];
+
 export function HarnessPage({ devices }: { devices: HarnessDevice[] }) {
   const [panel, setPanel] = useState<Panel | null>(null);
   const togglePanel = (target: Panel) =>
@@ -21,10 +29,14 @@ export function HarnessPage({ devices }: { devices: HarnessDevice[] }) {
       <header className="top-bar">
         <img src={appIconUrl} alt="" width={28} height={28} />
         <h1>Swathline</h1>
-        <p>
-          Send a job from the tablet as the dispatcher. Fly it on the phone as
-          the pilot, in airplane mode.
-        </p>
+        <ol aria-label="Walkthrough">
+          {WALKTHROUGH_STEPS.map(([title, instruction]) => (
+            <li key={title}>
+              <strong>{title}</strong>
+              <small>{instruction}</small>
+            </li>
+          ))}
+        </ol>
         <ControlButton
           icon="email-outline"
           label="Mail inbox"

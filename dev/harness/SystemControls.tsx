@@ -1,11 +1,11 @@
 import { capitalize, xor } from 'es-toolkit';
-import { useStore } from 'zustand';
 import {
   EXTERNAL_APP_SCHEMES,
   getPermissionKey,
   type ExternalApp,
   type PermissionSetting,
 } from '../simulator/deviceState';
+import { useDeviceState } from '../simulator/useDeviceState';
 import {
   ControlButton,
   ControlGroup,
@@ -34,7 +34,15 @@ export function SystemControls({
 }: {
   device: HarnessDevice;
 }) {
-  const state = useStore(simulator.store);
+  const state = useDeviceState(simulator, [
+    'locationPermission',
+    'cameraPermission',
+    'notificationsPermission',
+    'isLocationServiceEnabled',
+    'isPushRegistrationFailing',
+    'diskSpace',
+    'installedApps',
+  ]);
   return (
     <>
       <ControlGroup title="Permissions">

@@ -3,7 +3,7 @@
   flex-basis: 0;
   flex-direction: column;
   gap: 10px;
-  min-width: min(320px, 40%);
+  min-width: min(364px, 48%);
 }
 .device-stage {
   position: relative;

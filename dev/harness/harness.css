@@ -120,9 +120,33 @@
   border-bottom: 1px solid var(--border);
   background: var(--card);
 
-  p {
+  ol {
+    display: flex;
     flex: 1;
-    color: var(--muted);
+    flex-wrap: wrap;
+    justify-content: center;
+    gap: 4px 22px;
+    margin: 0;
+    padding: 0;
+  }
+  li {
+    display: grid;
+    grid-template-columns: 22px auto;
+    align-items: center;
+    column-gap: 8px;
+    counter-increment: list-item;
+    font-size: 13px;
+
+    &::before {
+      content: counter(list-item);
+      grid-row: span 2;
+      border-radius: 50%;
+      background: var(--primary);
+      color: var(--card);
+      font-weight: 700;
+      line-height: 22px;
+      text-align: center;
+    }
   }
 }
 

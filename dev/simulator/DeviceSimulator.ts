@@ -1,4 +1,5 @@
 import type { PushMessage } from '@swathline/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionName, Unsubscribe } from '../../src/device';
 import {
@@ -37,7 +38,7 @@ export class DeviceSimulator {
     this.store = createStore(() => this.readState());
     window.addEventListener('storage', event => {
       if (event.key === this.stateKey) {
-        this.store.setState(this.readState());
+        this.refreshState();
       }
     });
   }
@@ -46,10 +47,19 @@ export class DeviceSimulator {
     return this.store.getState();
   }
 
+  hasStoredState(): boolean {
+    return localStorage.getItem(this.stateKey) !== null;
+  }
+
   updateState(changes: Partial<DeviceState>): void {
     const state = { ...this.readState(), ...changes };
     localStorage.setItem(this.stateKey, JSON.stringify(state));
-    this.store.setState(state);
+    this.refreshState();
+  }
+
+  /** Also picks up a write of the other instance whose storage event has not arrived yet. */
+  refreshState(): void {
+    this.store.setState(state => replaceEqualDeep(state, this.readState()));
   }
 
   /** Calls `listener` when the primitive value that `select` returns changes. */

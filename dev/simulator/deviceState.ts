@@ -80,7 +80,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   position: AIRSTRIP_POSITION,
   accuracyM: 4,
   trip: null,
-  timeScale: 1,
+  timeScale: 30,
   clockOffsetMs: 0,
   isAppRunning: true,
   launchUrl: null,

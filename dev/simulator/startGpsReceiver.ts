@@ -27,6 +27,8 @@ export function startGpsReceiver(simulator: DeviceSimulator): GpsReceiver {
   }
 
   function emitFix(): void {
+    // Advancing an outdated trip would overwrite a Stop from the harness page.
+    simulator.refreshState();
     const {
       trip,
       position: previousPosition,

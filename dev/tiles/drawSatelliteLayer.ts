@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 import { DEMO_FIELDS } from '../demo/demoFields';
 import { AIRSTRIP_GRID_POINT, type GridPoint } from '../demo/sectionGrid';
 import {
@@ -20,13 +20,14 @@ const CROP_COLORS = [
   '#66803f',
 ];
 const DRYLAND_COLORS = ['#7a834d', '#8d8657', '#9c8e63', '#6e7f48', '#63784a'];
+const ALL_COLORS = [...CROP_COLORS, ...DRYLAND_COLORS];
 const QUARTER_MI = 0.5;
 /** Below this zoom a cell spans several quarter sections, which bounds the element count. */
 const MIN_QUARTER_ZOOM = 10;
-const MIN_DETAIL_ZOOM = 12;
+const MIN_DETAIL_ZOOM = 14;
 
 const pickColor = (colors: string[], noise: number) =>
-  colors[Math.floor(noise * colors.length)];
+  colors[Math.floor(noise * colors.length)]!;
 const drawRectangle = (
   x: number,
   y: number,
@@ -36,31 +37,51 @@ const drawRectangle = (
 ) =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}"/>`;
 
-function drawCell([x, y]: GridPoint, size: number): string {
-  const getNoise = (salt: number) => computeNoise(x, y, salt);
-  const allColors = [...CROP_COLORS, ...DRYLAND_COLORS];
-  const layout = getNoise(0);
-  const isPivot = layout < 0.36;
-  const ground = drawRectangle(
-    x,
-    y,
-    size * 1.02,
-    size * 1.02,
-    pickColor(isPivot ? DRYLAND_COLORS : allColors, getNoise(1)),
-  );
-  if (isPivot) {
-    return `${ground}<circle cx="${x + size / 2}" cy="${y + size / 2}" r="${size * 0.49}" fill="${pickColor(CROP_COLORS, getNoise(2))}"/>`;
+interface FilledShape {
+  pathData: string;
+  fill: string;
+}
+
+/** The cell's ground, then the pivot or half field on it, if any. */
+function listCellShapes([x, y]: GridPoint, size: number): FilledShape[] {
+  const layout = computeNoise(x, y, 0);
+  const createShape = (pathData: string, colors: string[], salt: number) => ({
+    pathData: `M${x} ${y}${pathData}z`,
+    fill: pickColor(colors, computeNoise(x, y, salt)),
+  });
+  const traceBox = (width: number, height: number) =>
+    `h${width * size}v${height * size}H${x}`;
+  if (layout < 0.36) {
+    const radius = size * 0.49;
+    const arc = `a${radius} ${radius} 0 0 0`;
+    return [
+      createShape(traceBox(1, 1), DRYLAND_COLORS, 1),
+      createShape(
+        `m${size * 0.01} ${size / 2}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`,
+        CROP_COLORS,
+        2,
+      ),
+    ];
   }
-  return layout < 0.75
-    ? ground +
-        drawRectangle(
-          x,
-          y,
-          layout < 0.6 ? size / 2 : size,
-          layout < 0.5 ? size : size / 2,
-          pickColor(allColors, getNoise(2)),
-        )
-    : ground;
+  const ground = createShape(traceBox(1, 1), ALL_COLORS, 1);
+  const part = traceBox(layout < 0.6 ? 0.5 : 1, layout < 0.5 ? 1 : 0.5);
+  return layout < 0.75 ? [ground, createShape(part, ALL_COLORS, 2)] : [ground];
+}
+
+/** One path per layer and color: rasterising time grows with the element count. */
+function drawCells(cells: GridPoint[], size: number): string[] {
+  const cellShapes = cells.map(cell => listCellShapes(cell, size));
+  return [0, 1].flatMap(layerIndex =>
+    Object.entries(
+      groupBy(
+        cellShapes.flatMap(shapes => shapes[layerIndex] ?? []),
+        shape => shape.fill,
+      ),
+    ).map(
+      ([fill, shapes]) =>
+        `<path fill="${fill}" shape-rendering="${layerIndex === 0 ? 'crispEdges' : 'auto'}" d="${shapes.map(shape => shape.pathData).join('')}"/>`,
+    ),
+  );
 }
 
 function drawSoilPatches([x, y]: GridPoint): string[] {
@@ -102,19 +123,25 @@ function drawDemoFields(): string[] {
   });
 }
 
-function drawLandmarks(): string[] {
+function drawLandmarks({ west, south, east, north }: TileExtent): string[] {
+  const hazards = HAZARDS.filter(
+    ({ point: [x, y] }) =>
+      Math.max(west - x, x - east, south - y, y - north) < QUARTER_MI,
+  );
   const [airstripX, airstripY] = AIRSTRIP_GRID_POINT;
   return [
     ...TOWNS.map(({ center: [x, y] }) =>
       drawRectangle(x - 0.5, y - 0.25, 1, 0.5, 'url(#blocks)'),
     ),
-    ...HAZARDS.filter(({ type }) => type === 'house').map(({ point }) =>
-      drawFarmstead(point),
-    ),
-    ...HAZARDS.filter(({ type }) => type === 'water').map(
-      ({ point: [x, y] }) =>
-        `<ellipse cx="${x}" cy="${y}" rx=".042" ry=".055" fill="#3b5a5c" stroke="#a39c7a" stroke-width=".008"/>`,
-    ),
+    ...hazards
+      .filter(({ type }) => type === 'house')
+      .map(({ point }) => drawFarmstead(point)),
+    ...hazards
+      .filter(({ type }) => type === 'water')
+      .map(
+        ({ point: [x, y] }) =>
+          `<ellipse cx="${x}" cy="${y}" rx=".042" ry=".055" fill="#3b5a5c" stroke="#a39c7a" stroke-width=".008"/>`,
+      ),
     drawRectangle(0, 0, QUARTER_MI, 1, '#7d8a52'),
     drawRectangle(airstripX + 0.06, 0.1, 0.016, 0.8, '#b8b6ae'),
     drawRectangle(airstripX - 0.02, airstripY - 0.03, 0.085, 0.06, '#b8b6ae'),
@@ -140,13 +167,13 @@ export function drawSatelliteLayer(extent: TileExtent): string {
   const detailCells = zoom >= MIN_DETAIL_ZOOM ? cells : [];
   return [
     DEFINITIONS,
-    ...cells.map(cell => drawCell(cell, cellMi)),
+    ...drawCells(cells, cellMi),
     ...detailCells
       .filter(([x, y]) => Number.isInteger(y) && computeNoise(x, y, 8) < 0.3)
       .map(([x, y]) => drawFarmstead([x + 0.055, y + 0.06])),
     ...drawDemoFields(),
     ...detailCells.flatMap(drawSoilPatches),
-    zoom >= 14
+    zoom >= MIN_DETAIL_ZOOM
       ? drawGridLines(
           extent,
           0.0125,
@@ -156,7 +183,7 @@ export function drawSatelliteLayer(extent: TileExtent): string {
     drawRiver(extent, '#5b7044', 0.16),
     drawRiver(extent, '#2b4429', 0.09),
     drawRiver(extent, '#6b7f78', 0.018),
-    ...(zoom >= MIN_QUARTER_ZOOM ? drawLandmarks() : []),
+    ...(zoom >= MIN_QUARTER_ZOOM ? drawLandmarks(extent) : []),
     drawGridLines(
       extent,
       2 * cellMi,

@@ -48,11 +48,14 @@ const RIVER_POINTS = windowed(RIVER_COURSE, 2).flatMap(leg => {
 });
 
 export function drawRiver(
-  { west, east }: TileExtent,
+  { west, south, east, north }: TileExtent,
   color: string,
   widthMi: number,
 ): string {
   const points = RIVER_POINTS.filter(([x]) => x > west - 1.5 && x < east + 1.5);
+  if (!points.some(([, y]) => y > south - widthMi && y < north + widthMi)) {
+    return '';
+  }
   return `<polyline points="${points.join(' ')}" fill="none" stroke="${color}" stroke-width="${widthMi}" stroke-linejoin="round"/>`;
 }
 

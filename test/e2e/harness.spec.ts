@@ -33,11 +33,26 @@ test('the harness page controls two independent devices', async ({
   await expect(phone.frame).toBeInViewport({ ratio: 0.99 });
   await expect(tablet.frame).toBeInViewport({ ratio: 0.99 });
 
-  await test.step('signing in affects one device', async () => {
-    await phone.signIn('pilot');
-    await expect(phone.settingsTab).toBeVisible();
+  await test.step('both devices start signed in, and signing out affects one', async () => {
+    await expect(
+      tablet.screen.getByRole('tab', { name: 'Dispatch' }),
+    ).toBeVisible();
+    await tablet.settingsTab.click();
+    await tablet.screen.getByRole('button', { name: 'Sign out' }).click();
+    await tablet.screen
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Sign out' })
+      .click();
     await expect(
       tablet.screen.getByRole('button', { name: 'Sign in' }),
+    ).toBeVisible();
+    await expect(phone.settingsTab).toBeVisible();
+  });
+
+  await test.step('a device changes to another member', async () => {
+    await phone.signIn('dispatcher');
+    await expect(
+      phone.screen.getByRole('tab', { name: 'Dispatch' }),
     ).toBeVisible();
   });
 
