@@ -32,6 +32,7 @@ test('acceptance 5: a field completed offline syncs as one record with 2 photos'
     page.getByRole('group', { name: /^Acres, est.: ≈ [1-9]/ }),
   ).toBeVisible();
   await expect.poll(() => readPointCount(page)).toBeGreaterThan(20);
+  const shownPointCount = await readPointCount(page);
   await tapButton(page, 'Stop');
   await enterWeather(page);
   await takePhoto(page, 1);
@@ -46,6 +47,7 @@ test('acceptance 5: a field completed offline syncs as one record with 2 photos'
   const tracks = await operation.listRows('track');
   const storedPhoto = { remoteUrl: expect.any(String) };
   expect(tracks).toMatchObject([{ uploaded: true }]);
+  expect(tracks[0]!.pointCount).toBeGreaterThanOrEqual(shownPointCount);
   expect(await operation.listRows('photo')).toMatchObject([
     storedPhoto,
     storedPhoto,
@@ -108,12 +110,12 @@ test('acceptance 11: Start recording with location denied shows a notice', async
   await tapButton(page, 'Start recording');
 
   const notice = page.getByRole('dialog', { name: 'Location is off' });
-  await expect(
-    notice.getByRole('button', { name: 'Open settings' }),
-  ).toBeVisible();
-  await notice.getByRole('button', { name: 'Not now' }).click();
+  await notice.getByRole('button', { name: 'Open settings' }).click();
   await expect(page.getByText('Recording has not started')).toBeVisible();
-  expect((await device.getState()).backgroundNotice).toBeNull();
+  expect(await device.getState()).toMatchObject({
+    lastOpenedUrl: 'app-settings:',
+    backgroundNotice: null,
+  });
   expect(await operation.listRows('track')).toEqual([]);
 
   await device.setPermission('location', 'granted');
