@@ -74,11 +74,13 @@ describe('findJobDetails', () => {
       index: 0,
       mixSnapshot: { amount: 90 },
     });
-    expect(findPrimaryAction(details, member.id)).toMatchObject({
+    expect(findPrimaryAction(details, { memberId: member.id })).toMatchObject({
       action: 'startRecording',
       stop: { stopNumber: 3 },
     });
-    expect(findPrimaryAction(details, buildMember().id)).toBeUndefined();
+    expect(
+      findPrimaryAction(details, { memberId: buildMember().id }),
+    ).toBeUndefined();
   });
 
   it.each<[string, Partial<Job>]>([
@@ -91,7 +93,9 @@ describe('findJobDetails', () => {
     });
 
     expect(
-      findPrimaryAction((await findJobDetails(database, job.id))!, member.id),
+      findPrimaryAction((await findJobDetails(database, job.id))!, {
+        memberId: member.id,
+      }),
     ).toMatchObject({
       action: 'finishRecord',
       stop: { field: { name: 'Field 2' } },

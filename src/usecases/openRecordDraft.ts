@@ -30,22 +30,22 @@ export interface OpenedRecordDraft {
   sharesField: boolean;
 }
 
-/** A closed track of the member's without a record. Its draft is on another device, or was lost with one. */
+/** A track of the member's without a record. Its draft is on another device, or was lost with one. */
 async function findUnrecordedTrack(
   transaction: Transaction,
   memberId: string,
   { jobId, fieldId, prefill }: RecordDraft,
 ): Promise<Track | undefined> {
-  return getFieldProgress(
+  const track = getFieldProgress(
     await getRowById(transaction, 'job', jobId),
     { id: fieldId, acres: prefill.subject.fieldAcres },
     {
       records: await findRowsByParentIds(transaction, 'record', [jobId]),
       tracks: await findRowsByParentIds(transaction, 'track', [jobId]),
     },
-  ).unrecordedTracks.find(
-    track => track.createdBy === memberId && track.endAt !== null,
-  );
+  ).unrecordedTracks.find(({ createdBy }) => createdBy === memberId);
+  // A lost device never closes its track, and this one must not resume it.
+  return track && { ...track, endAt: track.endAt ?? track.startAt };
 }
 
 async function findOrCreateDraft(

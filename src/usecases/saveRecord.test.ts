@@ -1,4 +1,8 @@
-import type { Payload, RecordFormValues } from '@swathline/domain';
+import {
+  findPrimaryAction,
+  type Payload,
+  type RecordFormValues,
+} from '@swathline/domain';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { TEST_PHOTO_BYTES } from '../../test/adapters/workflows';
@@ -233,6 +237,32 @@ describe('saveRecord', () => {
     expect(await getOfficeView()).toMatchObject({
       records: [{ trackId: draft.track?.id, endAt: TEST_TIME_MS + 3000 }],
       tracks: [{ isMistake: false }],
+    });
+  });
+
+  it('settles a track that a lost device left open, so the rest of the field can be flown', async () => {
+    const { pilot, job, addDevice, flyField } = await startRecordCrew();
+    await flyField();
+    await pilot.syncNow();
+    const tablet = addDevice();
+    await tablet.signIn(pilot.account);
+    const getPrimaryAction = async () =>
+      findPrimaryAction(
+        (await findJobDetails(tablet.member.database, job.jobId))!,
+        tablet.member,
+      );
+    expect(await getPrimaryAction()).toMatchObject({ action: 'finishRecord' });
+
+    const opened = (await openRecordDraft(tablet.member, job))!;
+    await saveRecord(
+      tablet.member,
+      opened.draft.id,
+      submitRecordForm(opened, { acresApplied: '40', isPartial: true }),
+    );
+
+    expect(await getPrimaryAction()).toMatchObject({
+      action: 'startRecording',
+      stop: { progress: { state: 'partial', remainingAcres: 110 } },
     });
   });
 

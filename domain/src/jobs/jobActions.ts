@@ -13,17 +13,24 @@ export function canWorkOnJob(job: Job, memberId: string): boolean {
   return job.assigneeId === memberId && job.sentAt !== null && isJobOpen(job);
 }
 
+/** A member on one device. */
+export interface StopActor {
+  memberId: string;
+  /** The track that this device is recording. */
+  openTrackId?: string;
+}
+
 /** The member's own recording can be continued and saved whatever has happened to the job. */
 export function getStopAction(
   job: Job,
   stop: JobStop,
-  memberId: string,
+  { memberId, openTrackId }: StopActor,
 ): StopAction | null {
   const ownTracks = stop.progress.unrecordedTracks.filter(
     track => track.createdBy === memberId,
   );
   if (ownTracks.length > 0) {
-    return ownTracks.some(track => track.endAt === null)
+    return ownTracks.some(track => track.id === openTrackId)
       ? 'continueRecording'
       : 'finishRecord';
   }
@@ -35,11 +42,11 @@ export function getStopAction(
 /** The first of STOP_ACTIONS that any stop offers, with the first stop that offers it. */
 export function findPrimaryAction(
   { job, stops }: Pick<JobDetails, 'job' | 'stops'>,
-  memberId: string,
+  actor: StopActor,
 ): { action: StopAction; stop: JobStop } | undefined {
   for (const action of STOP_ACTIONS) {
     const stop = stops.find(
-      candidate => getStopAction(job, candidate, memberId) === action,
+      candidate => getStopAction(job, candidate, actor) === action,
     );
     if (stop) {
       return { action, stop };

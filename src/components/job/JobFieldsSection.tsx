@@ -1,4 +1,5 @@
 import {
+  canWorkOnJob,
   formatAcres,
   formatDate,
   formatFieldProgress,
@@ -130,8 +131,8 @@ function RecordRow({ record }: { record: ApplicationRecord }) {
 
 function StopButtons({ details: { job, stops }, stop }: StopProps) {
   const member = useCurrentMember();
-  const { openStopScreen } = useJobWork(job);
-  const action = getStopAction(job, stop, member.id);
+  const { actor, openStopScreen } = useJobWork(job);
+  const action = getStopAction(job, stop, actor);
   if (action !== 'startRecording' && action !== 'finishRecord') {
     return null;
   }
@@ -147,7 +148,12 @@ function StopButtons({ details: { job, stops }, stop }: StopProps) {
   return (
     <Column style={styles.buttons}>
       {action === 'finishRecord' ? (
-        renderButton('Finish its record', 'RecordForm')
+        <EqualColumns>
+          {canWorkOnJob(job, member.id) &&
+            stop.progress.state !== 'finished' &&
+            renderButton('Record more', 'Recording')}
+          {renderButton('Finish its record', 'RecordForm')}
+        </EqualColumns>
       ) : (
         <EqualColumns>
           {stops.length > 1 &&

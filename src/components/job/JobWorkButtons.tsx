@@ -43,8 +43,8 @@ export function WorkStatusButton({ job }: { job: Job }) {
 }
 
 export function PrimaryWorkButton({ details }: { details: JobDetails }) {
-  const primaryAction = findPrimaryAction(details, useCurrentMember().id);
-  const { openStopScreen } = useJobWork(details.job);
+  const { actor, openStopScreen } = useJobWork(details.job);
+  const primaryAction = findPrimaryAction(details, actor);
   if (!primaryAction) {
     return null;
   }

@@ -89,7 +89,9 @@ export function RecordDraftForm(opened: OpenedRecordDraft) {
             form={form}
             prefill={draft.prefill}
             thumbnail={<DraftTrackThumbnail draft={draft} />}
-            note={draft.track ? undefined : 'No track: check the times'}
+            note={
+              draft.track?.pointCount ? undefined : 'No track: check the times'
+            }
           />
         }
       >

@@ -18,6 +18,8 @@ import { signInMember } from '../../usecases/signInMember';
 
 const SIGNED_OUT_MESSAGES: Partial<Record<SignedOutReason, string>> = {
   sessionExpired: ERROR_CATALOGUE.session_invalid[1],
+  sessionExpiredWhileRecording:
+    'Your track is still being recorded. Sign in again when you can; your work is kept.',
   memberRemoved: ERROR_CATALOGUE.member_removed[1],
   storageFailed:
     'Your saved work could not be opened. Nothing was deleted. Free up some storage and restart the app, or sign in again.',

@@ -199,7 +199,7 @@ describe('TrackRecorder', () => {
       await emitFixes(pilot, 2);
     }
     expect(pilot.interactions.notifications.at(-1)?.title).toBe(
-      'Your track is not being recorded',
+      'Location went off while recording',
     );
     expect(await uploadPoints()).toHaveLength(4);
   });
@@ -278,7 +278,9 @@ describe('TrackRecorder', () => {
     const services = pilot.member;
     server.revokeSessions(pilot.account.email);
     await pilot.syncNow();
-    expect(pilot.session).toMatchObject({ reason: 'sessionExpired' });
+    expect(pilot.session).toMatchObject({
+      reason: 'sessionExpiredWhileRecording',
+    });
     await emitFixes(pilot, 3, {}, services);
 
     await pilot.signIn(dispatcher.account);

@@ -125,8 +125,8 @@ export class TrackRecorder implements MemberService {
         onLocationLost: () =>
           this.showNotification(
             draft,
-            'Your track is not being recorded',
-            'Location is off. Turn it on and the recording carries on.',
+            'Location went off while recording',
+            'No points are recorded while it is off. Turn it on and the recording carries on.',
           ),
       },
       draft,

@@ -22,6 +22,7 @@ export type SignedOutReason =
   | 'noSession'
   | 'signedOut'
   | 'sessionExpired'
+  | 'sessionExpiredWhileRecording'
   | 'memberRemoved'
   | 'storageFailed';
 
@@ -169,8 +170,12 @@ export class SessionManager {
         return;
       }
       const isRemoved = code === 'member_removed';
+      const expiryReason =
+        services.trackRecorder.recording?.store.getState().suspendedAt === null
+          ? 'sessionExpiredWhileRecording'
+          : 'sessionExpired';
       this.setSignedOut(
-        isRemoved ? 'memberRemoved' : 'sessionExpired',
+        isRemoved ? 'memberRemoved' : expiryReason,
         services.email,
       );
       if (isRemoved) {
