@@ -11,6 +11,7 @@ import {
 import { saveTestRecord, sendTestJob } from '../../../test/adapters/workflows';
 import {
   buildLayerInfo,
+  DISTANT_VIEW,
   FIELD_VIEW,
   readStoredTiles,
   startTileFixture,
@@ -140,6 +141,18 @@ test('downloads stop with a message at 300 MB free, and continue once there is r
   Object.assign(device.disk, { onWrite: null, freeByteCount: 1e9 });
   await runRetry(device);
   expect(getReadiness(device)?.title).toBe('Ready for offline');
+});
+
+test('stored tiles load without a notice when every write fails', async () => {
+  const { device } = await startTileFixture();
+  await receiveJob(device);
+  device.disk.freeByteCount = 0;
+  expect(
+    await viewTiles(device.member, 'satellite', FIELD_VIEW, 15),
+  ).toBeNull();
+  expect(await viewTiles(device.member, 'satellite', DISTANT_VIEW, 15)).toBe(
+    'storageFull',
+  );
 });
 
 test('a new edition replaces each tile only when its own arrives', async () => {

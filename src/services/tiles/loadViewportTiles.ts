@@ -10,7 +10,7 @@ import {
   type TileLayerInfo,
   type TileLayerName,
 } from '@swathline/domain';
-import { clamp, range, uniq } from 'es-toolkit';
+import { clamp, noop, range, uniq } from 'es-toolkit';
 import type { MapViewport } from '../../device';
 import {
   findTileEntries,
@@ -68,11 +68,6 @@ async function downloadViewport(
       getCoveredTileRange(info, viewport.bounds, zoom),
     ).map(tile => getTileKey(layerName, tile));
     const entries = await readEntries(context, tileKeys);
-    await markTilesUsed(
-      context.index,
-      tileKeys,
-      context.core.adapters.clock.getTimeMs(),
-    );
     const { failure } = await downloadTiles(
       context,
       tileKeys.filter(
@@ -101,11 +96,12 @@ async function findCoverageProblem(
       getTileKey(layerName, getAncestorTile(tile, levelCount)),
     );
   const entries = await readEntries(context, tiles.flatMap(listFallbackKeys));
+  // This write only orders evictions. It fails on a full disk, where the stored tiles still draw.
   await markTilesUsed(
     context.index,
     [...entries.keys()],
     context.core.adapters.clock.getTimeMs(),
-  );
+  ).catch(noop);
   const findShownEdition = (tile: TileCoordinate) =>
     listFallbackKeys(tile)
       .map(tileKey => entries.get(tileKey)?.edition)
