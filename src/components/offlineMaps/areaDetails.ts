@@ -1,19 +1,19 @@
 export const AREA_DETAILS = [
   {
     value: 'overview',
-    label: 'Overview',
+    label: 'Basic',
     description: 'Chart, and imagery of towns and sections',
     maxZoom: 12,
   },
   {
     value: 'standard',
-    label: 'Standard',
+    label: 'Normal',
     description: 'Chart, and imagery of fields and roads',
     maxZoom: 15,
   },
   {
     value: 'closeUp',
-    label: 'Close-up',
+    label: 'Sharp',
     description: 'Chart, and imagery of buildings and tree lines',
     maxZoom: 17,
   },

@@ -47,7 +47,7 @@ export function DestinationActions({
           onPress={() => handOff([destination], { shouldAsk: true })}
         />
       </Row>
-      <LocationNotice message="Direct to needs it." style={styles.notice} />
+      <LocationNotice message="" style={styles.notice} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import {
   type Bounds,
 } from '@swathline/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MapView } from '../../components/map';
 import {
@@ -27,6 +27,9 @@ import { useMemberServices } from '../../context/SessionContext';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { MemberScreenProps } from '../../navigation/useAppNavigation';
 
+/** In a shorter window the layer toggle would cover the frame. An area holds both layers either way. */
+const MIN_LAYER_TOGGLE_WINDOW_HEIGHT_PX = 640;
+
 export function OfflineAreaEditorScreen({
   navigation,
 }: MemberScreenProps<'OfflineAreaEditor'>) {
@@ -34,6 +37,7 @@ export function OfflineAreaEditorScreen({
   const availableByteCount =
     useTileStorageUsage().data?.availableByteCount ?? Infinity;
   const isTablet = useIsTablet();
+  const { height } = useWindowDimensions();
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [detailName, setDetailName] = useState<AreaDetailName>('standard');
   const [confirmedSelection, setConfirmedSelection] =
@@ -72,6 +76,9 @@ export function OfflineAreaEditorScreen({
         <MapView
           features={[buildAreaFeatures(areas ?? [])]}
           fitLabel="Show all fields"
+          hasLayerToggle={
+            isTablet || height >= MIN_LAYER_TOGGLE_WINDOW_HEIGHT_PX
+          }
           operationLayer={{ isEmphasized: true }}
           renderFrame={insets => <AreaFrame {...insets} />}
           onUncoveredBoundsChange={setBounds}

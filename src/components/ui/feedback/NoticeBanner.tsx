@@ -20,6 +20,7 @@ const TONE_ICONS: Partial<Record<Tone, IconName>> = {
 };
 
 export interface NoticeBannerProps {
+  /** May be empty beside a title, which then shares its line with the action. */
   message: string;
   title?: string;
   tone?: Tone;
@@ -58,7 +59,10 @@ export function NoticeBanner({
       ]}
     >
       <Row isFlexible canWrap gap="none" justify="flex-end">
-        <Row align="flex-start" style={styles.content}>
+        <Row
+          align="flex-start"
+          style={[styles.content, !message && styles.titleOnly]}
+        >
           <Icon name={icon} colorValue={tint.foreground} />
           <Column isFlexible gap="none">
             {title ? (
@@ -66,7 +70,7 @@ export function NoticeBanner({
                 {title}
               </AppText>
             ) : null}
-            <AppText variant="detail">{message}</AppText>
+            {message ? <AppText variant="detail">{message}</AppText> : null}
           </Column>
         </Row>
         {actionLabel && onAction ? (
@@ -99,6 +103,7 @@ const useStyles = createThemedStyles(({ floatingShadow }) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.gap,
   },
+  titleOnly: { flexBasis: 100 },
   action: {
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
