@@ -95,6 +95,8 @@
     mix-blend-mode: plus-lighter;
   }
   .marker-content {
+    /* An inherited cursor makes each drag restyle every marker twice. */
+    cursor: pointer;
     display: flex;
     flex-direction: column;
     width: 100%;

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, omit } from 'es-toolkit';
 import { GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import type { MapTileLayer } from '../../../src/device';
 import type { BrowserFileStorage } from '../createFileStorage';
@@ -19,6 +19,11 @@ export class DeviceTileLayer extends GridLayer {
   ) {
     super({ updateWhenIdle: false });
     this.on('tileunload', ({ tile }) => this.repaintCallbacks.delete(tile));
+  }
+
+  /** `viewprereset` discards every tile at a change of zoom. Without it they stay until their replacements are drawn. */
+  override getEvents() {
+    return omit(super.getEvents!(), ['viewprereset']);
   }
 
   /** Reads the files again; unlike `redraw`, it keeps each tile on screen meanwhile. */

@@ -39,8 +39,18 @@ export function useShapeLayers(
   const layersRef = useRef<ShapeLayers>(new Map());
   useEffect(() => {
     const staleLayers = layersRef.current;
+    const shapes = [...polygons, ...polylines];
+    // Even reordering a layer redraws the whole canvas.
+    if (
+      isEqual(
+        shapes,
+        Array.from(staleLayers.values(), ({ shape }) => shape),
+      )
+    ) {
+      return;
+    }
     const layers: ShapeLayers = new Map();
-    for (const shape of [...polygons, ...polylines]) {
+    for (const shape of shapes) {
       const key = `${'rings' in shape ? 'polygon' : 'polyline'} ${shape.id}`;
       if (layers.has(key)) {
         throw new Error(`MapScene has a duplicate id: ${key}`);
