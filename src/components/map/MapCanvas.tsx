@@ -2,9 +2,11 @@ import type { LonLat } from '@swathline/domain';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import type { MapRendererProps, MapTileLayer } from '../../device';
+import type { MapFrame } from './camera';
 import type { MapViewProps } from './MapViewProps';
 import type { MarkerContent } from './markers/markerContent';
 import { renderMarker } from './markers/renderMarker';
+import { layOutMarkers } from './scene/layOutMarkers';
 import { mergeFeatures } from './scene/mapFeatures';
 
 interface MapCanvasProps
@@ -15,19 +17,26 @@ interface MapCanvasProps
       'camera' | 'onPress' | 'onUserPan' | 'onViewportChange'
     > {
   tileLayer: MapTileLayer | null;
+  frame: MapFrame;
   isInteractive: boolean;
 }
 
 export function MapCanvas({
   features,
   tileLayer,
+  frame,
   isInteractive,
   onMarkerPress,
   onMarkerDragEnd,
   ...rendererProps
 }: MapCanvasProps) {
   const { MapRenderer } = useDeviceAdapters();
-  const scene = { ...mergeFeatures(features), tileLayer };
+  const { markers, ...shapes } = mergeFeatures(features);
+  const scene = {
+    ...shapes,
+    markers: layOutMarkers(markers, frame),
+    tileLayer,
+  };
 
   const bindMarkerHandler =
     (handler: MapViewProps['onMarkerPress']) =>

@@ -1,8 +1,7 @@
 import type { TileLayerName } from '@swathline/domain';
 import { compact } from 'es-toolkit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
-import { usePreference } from '../../hooks/usePreference';
 import { createThemedStyles } from '../../theme';
 import { SegmentedControl } from '../ui';
 import { getVisibleBounds } from './camera';
@@ -14,6 +13,7 @@ import { MapOverlay } from './MapOverlay';
 import type { MapViewProps } from './MapViewProps';
 import { TILE_LAYER_OPTIONS } from './tileLayerOptions';
 import { useFallbackBounds } from './useFallbackBounds';
+import { useLayerName } from './useLayerName';
 import { useMapCamera } from './useMapCamera';
 import { useMapLayout } from './useMapLayout';
 import { useOperationFeatures } from './useOperationFeatures';
@@ -28,11 +28,7 @@ export function MapView({
   ...props
 }: MapViewProps) {
   const styles = useStyles();
-  const [defaultLayerName] = usePreference('mapLayer');
-  const [chosenLayerName, setLayerName] = useState<TileLayerName | undefined>(
-    props.initialLayerName,
-  );
-  const layerName = chosenLayerName ?? defaultLayerName;
+  const [layerName, setLayerName] = useLayerName(props.initialLayerName);
   const layout = useMapLayout({
     buttonSize: controls === 'none' ? null : controls,
     hasLayerToggle,
@@ -90,6 +86,7 @@ export function MapView({
           ]}
           tileLayer={tiles.tileLayer}
           camera={view.camera}
+          frame={{ camera: view.viewport ?? view.camera, size, insets }}
           isInteractive={controls !== 'none'}
           onUserPan={view.releaseCamera}
           onViewportChange={viewport => {

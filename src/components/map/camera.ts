@@ -28,6 +28,12 @@ export interface MapInsets {
   left: number;
 }
 
+export interface MapFrame {
+  camera: MapCamera;
+  size: MapSize;
+  insets: MapInsets;
+}
+
 const getWorldSizePx = (zoom: number) => TILE_SIZE_PX * 2 ** zoom;
 
 function offsetCenter(
@@ -100,6 +106,20 @@ export function getVisibleBounds(
   return [
     ...offsetCenter(camera, left - width / 2, height / 2 - bottom),
     ...offsetCenter(camera, width / 2 - right, top - height / 2),
+  ];
+}
+
+/** Pixels from the map's top left corner. */
+export function projectToScreen(
+  point: LonLat,
+  { camera, size }: MapFrame,
+): [x: number, y: number] {
+  const [x, y] = projectToMercator(point);
+  const [centerX, centerY] = projectToMercator(camera.center);
+  const worldSizePx = getWorldSizePx(camera.zoom);
+  return [
+    size.width / 2 + (x - centerX) * worldSizePx,
+    size.height / 2 + (y - centerY) * worldSizePx,
   ];
 }
 

@@ -6,6 +6,8 @@ import { useLayoutSize } from './useLayoutSize';
 
 /** Keeps a marker on the edge of the fitted bounds in view. */
 const FIT_MARGIN_PX = SPACING.lg;
+/** A stop's pin stands above its field. */
+const TOP_FIT_MARGIN_PX = FIT_MARGIN_PX + SPACING.md;
 const ATTRIBUTION_HEIGHT_PX = SPACING.gap;
 /** On a shorter map the fitted bounds may run under the layer toggle. */
 const MIN_HEIGHT_FOR_TOGGLE_INSET_PX = 280;
@@ -34,7 +36,7 @@ export function useMapLayout({ buttonSize, hasLayerToggle }: MapLayoutOptions) {
       ? SIZES.largeTouchTarget
       : 0;
   const insets: MapInsets = {
-    top: headerHeightPx + toggleHeightPx + FIT_MARGIN_PX,
+    top: headerHeightPx + toggleHeightPx + TOP_FIT_MARGIN_PX,
     right: (buttonLayout?.widthPx ?? 0) + SPACING.xs + FIT_MARGIN_PX,
     bottom: footerHeightPx + ATTRIBUTION_HEIGHT_PX + FIT_MARGIN_PX,
     left: SPACING.xs + FIT_MARGIN_PX,

@@ -26,35 +26,50 @@ const CATALOG: TileCatalog = {
   },
 };
 
-describe('offline maps', () => {
-  it('estimates, pauses, resumes and deletes an area', async () => {
-    const { device } = await renderSignedInApp({
-      buildRows: () => ({ field: [buildField()] }),
-      prepareDevice({ network }) {
-        network.injectFault(
-          async ({ path }) =>
-            path === '/tiles'
-              ? createJsonResponse(CATALOG)
-              : {
-                  status: 200,
-                  headers: {
-                    'content-type': 'image/png',
-                    'content-length': String(TEST_PHOTO_BYTES.length),
-                  },
-                  body: TEST_PHOTO_BYTES,
+const VIEWPORT = {
+  center: TEST_CENTER,
+  zoom: 17,
+  bounds: [-98.502, 40.797, -98.498, 40.803],
+};
+
+function renderAppWithTiles(catalog: TileCatalog) {
+  return renderSignedInApp({
+    buildRows: () => ({ field: [buildField()] }),
+    prepareDevice({ network }) {
+      network.injectFault(
+        async ({ path }) =>
+          path === '/tiles'
+            ? createJsonResponse(catalog)
+            : {
+                status: 200,
+                headers: {
+                  'content-type': 'image/png',
+                  'content-length': String(TEST_PHOTO_BYTES.length),
                 },
-          { route: 'GET /tiles' },
-        );
-      },
-    });
+                body: TEST_PHOTO_BYTES,
+              },
+        { route: 'GET /tiles' },
+      );
+    },
+  });
+}
+
+describe('offline maps', () => {
+  it('opens on the only configured layer, and says that the other is not set up', async () => {
+    await renderAppWithTiles({ satellite: null, sectional: CATALOG.satellite });
+    await pressControl('Map', 'tab');
+    await fireEvent(await layOutMap(), 'viewportChange', VIEWPORT);
+    await expectTexts('Test imagery');
+    await pressControl('Satellite', 'radio');
+    await expectTexts('Your office has not set up the satellite imagery.');
+  });
+
+  it('estimates, pauses, resumes and deletes an area', async () => {
+    const { device } = await renderAppWithTiles(CATALOG);
     await pressControl('Settings', 'tab');
     await pressControl(/^Offline maps/);
     await pressControl('Download an area');
-    await fireEvent(await layOutMap(), 'viewportChange', {
-      center: TEST_CENTER,
-      zoom: 17,
-      bounds: [-98.502, 40.797, -98.498, 40.803],
-    });
+    await fireEvent(await layOutMap(), 'viewportChange', VIEWPORT);
     // One tile at each of the two zooms is 40 kB, which must not read as 0 MB.
     await expectTexts('About 0.1 MB', 'Test imagery');
 

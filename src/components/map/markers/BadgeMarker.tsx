@@ -1,32 +1,42 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-svg';
 import { LIGHT_THEME, MAP_COLORS, RADIUS, SPACING } from '../../../theme';
 import { AppText, Icon } from '../../ui';
-import { MarkerCanvas } from './MarkerCanvas';
-import type { BadgeContent } from './markerContent';
+import { applyOpacity } from '../scene/mapFeatures';
+import { MARKER_SIZE_PX, type BadgeContent } from './markerContent';
 
 // Markers sit on imagery, so they keep the light theme's saturated tones in both themes.
 const { colors } = LIGHT_THEME;
 
+const SELECTION_WIDTH_PX = 3;
+
+/** Plain views, because a pan can mount dozens of badges and each SVG needs its own drawing surface. */
 function Badge({
   tone,
   diameterPx,
   icon,
   text = '',
   caption,
+  isPin,
   isSelected,
 }: BadgeContent) {
-  const radius = diameterPx / 2;
+  const borderWidthPx = Math.ceil(diameterPx / 16);
+  const outerDiameterPx = diameterPx + borderWidthPx;
+  const casingWidthPx = isSelected ? SELECTION_WIDTH_PX + 1 : 1;
+  const getOutline = (borderRadius: number) => ({
+    borderRadius,
+    borderBottomRightRadius: isPin ? 2 : borderRadius,
+  });
+  const numberVariant = isPin ? 'label' : 'bodyStrong';
   const symbol = icon ? (
     <Icon
       name={icon}
-      size={Math.round(diameterPx * 0.62)}
+      size={Math.round(diameterPx / 2 + 3)}
       colorValue={colors.onTone}
     />
   ) : (
     <AppText
-      variant={text.length > 2 ? 'captionStrong' : 'bodyStrong'}
+      variant={text.length > 2 ? 'captionStrong' : numberVariant}
       allowFontScaling={false}
       style={styles.text}
     >
@@ -35,22 +45,28 @@ function Badge({
   );
   return (
     <View style={styles.row}>
-      <MarkerCanvas symbol={symbol}>
-        <Circle
-          r={radius + (isSelected ? 6 : 2)}
-          fill={MAP_COLORS.darkCasing}
-          opacity={0.4}
-        />
-        {isSelected ? (
-          <Circle r={radius + 5} fill={MAP_COLORS.boundary} />
-        ) : null}
-        <Circle
-          r={radius}
-          fill={colors[tone]}
-          stroke={MAP_COLORS.lightCasing}
-          strokeWidth={2.25}
-        />
-      </MarkerCanvas>
+      <View style={styles.touchTarget}>
+        <View
+          style={[
+            styles.casing,
+            getOutline(outerDiameterPx / 2 + casingWidthPx),
+            isSelected && styles.selectedCasing,
+            isPin && styles.pin,
+          ]}
+        >
+          <View
+            style={{
+              ...getOutline(outerDiameterPx / 2),
+              width: outerDiameterPx,
+              height: outerDiameterPx,
+              borderWidth: borderWidthPx,
+              borderColor: MAP_COLORS.lightCasing,
+              backgroundColor: colors[tone],
+            }}
+          />
+        </View>
+        <View style={styles.symbol}>{symbol}</View>
+      </View>
       {caption ? (
         <View style={styles.caption}>
           <AppText
@@ -73,6 +89,22 @@ export const BadgeMarker = memo(Badge);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  touchTarget: {
+    width: MARKER_SIZE_PX,
+    height: MARKER_SIZE_PX,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  casing: {
+    borderWidth: 1,
+    borderColor: applyOpacity(MAP_COLORS.darkCasing, 0.4),
+  },
+  selectedCasing: {
+    padding: SELECTION_WIDTH_PX,
+    backgroundColor: MAP_COLORS.boundary,
+  },
+  pin: { transform: [{ rotate: '45deg' }] },
+  symbol: { position: 'absolute' },
   text: { color: colors.onTone },
   caption: {
     flexShrink: 1,

@@ -8,26 +8,17 @@ const VIEW_BOX = `${-MARKER_SIZE_PX / 2} ${-MARKER_SIZE_PX / 2} ${MARKER_SIZE_PX
 interface MarkerCanvasProps {
   /** SVG elements, with the origin in the middle of the marker. */
   children: ReactNode;
-  /** Centred above the SVG elements. */
-  symbol?: ReactNode;
   rotationDeg?: number;
 }
 
-export function MarkerCanvas({
-  children,
-  symbol,
-  rotationDeg = 0,
-}: MarkerCanvasProps) {
+export function MarkerCanvas({ children, rotationDeg = 0 }: MarkerCanvasProps) {
   return (
     <View
       style={[styles.canvas, { transform: [{ rotate: `${rotationDeg}deg` }] }]}
     >
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width={MARKER_SIZE_PX} height={MARKER_SIZE_PX} viewBox={VIEW_BOX}>
-          {children}
-        </Svg>
-      </View>
-      <View>{symbol}</View>
+      <Svg width={MARKER_SIZE_PX} height={MARKER_SIZE_PX} viewBox={VIEW_BOX}>
+        {children}
+      </Svg>
     </View>
   );
 }
@@ -36,7 +27,5 @@ const styles = StyleSheet.create({
   canvas: {
     width: MARKER_SIZE_PX,
     height: MARKER_SIZE_PX,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

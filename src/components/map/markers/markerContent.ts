@@ -9,6 +9,8 @@ export interface BadgeContent {
   text?: string;
   /** Shown to the right of the badge. */
   caption?: string;
+  /** Adds a tip that points to the bottom edge of the marker. */
+  isPin?: boolean;
   isSelected?: boolean;
 }
 

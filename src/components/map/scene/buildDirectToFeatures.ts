@@ -34,15 +34,12 @@ export function buildDirectToFeatures(
       MAP_COLORS.lightCasing,
     ),
     markers: [
-      {
-        ...createMarker(
-          { kind: 'directTo' },
-          origin,
-          { shape: 'courseLabel', text, isAbovePoint: isSouthbound },
-          `Direct to, ${text}`,
-        ),
-        anchor: { x: 0.5, y: isSouthbound ? 1 : 0 },
-      },
+      createMarker(
+        { kind: 'directTo' },
+        origin,
+        { shape: 'courseLabel', text, isAbovePoint: isSouthbound },
+        `Direct to, ${text}`,
+      ),
     ],
   };
 }

@@ -2,7 +2,10 @@ import { computeLabelPoint, type Field } from '@swathline/domain';
 import { partition } from 'es-toolkit';
 import type { Tone } from '../../../theme/themes';
 import { MAP_COLORS } from '../../../theme/tokens';
-import { buildBoundaryFeatures } from './buildBoundaryFeatures';
+import {
+  buildBoundaryFeatures,
+  computeFitBounds,
+} from './buildBoundaryFeatures';
 import {
   addLineCasing,
   applyOpacity,
@@ -25,7 +28,7 @@ export interface MapStop {
 
 function createStopMarker(stop: MapStop, isSelected: boolean): FeatureMarker {
   const { id, stopNumber, field, isCompleted, tone = 'primary' } = stop;
-  return createMarker(
+  const marker = createMarker(
     { kind: 'stop', id },
     computeLabelPoint(field),
     {
@@ -38,6 +41,7 @@ function createStopMarker(stop: MapStop, isSelected: boolean): FeatureMarker {
     },
     `${stopNumber ? `Stop ${stopNumber}` : 'Stop'}, ${field.name}${isCompleted ? ', completed' : ''}`,
   );
+  return { ...marker, fieldBounds: computeFitBounds([field]) };
 }
 
 /** Boundaries, numbered markers, and a dashed line through `stops` in the order given. */

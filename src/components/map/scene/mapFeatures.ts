@@ -1,4 +1,4 @@
-import type { LonLat } from '@swathline/domain';
+import type { Bounds, LonLat } from '@swathline/domain';
 import { compact, uniqBy } from 'es-toolkit';
 import type { MapMarker, MapPolygon, MapPolyline } from '../../../device';
 import { MAP_COLORS } from '../../../theme/tokens';
@@ -17,6 +17,8 @@ export type MarkerTarget =
 
 export interface FeatureMarker extends MapMarker<MarkerContent> {
   target: MarkerTarget;
+  /** Of the field that a stop's marker must not cover. */
+  fieldBounds?: Bounds;
 }
 
 export interface MapFeatures {
@@ -70,7 +72,10 @@ export function createMarker(
     content,
     accessibilityLabel,
     ...size,
-    anchor: { x: MARKER_SIZE_PX / 2 / size.widthPx, y: 0.5 },
+    anchor: {
+      x: MARKER_SIZE_PX / 2 / size.widthPx,
+      y: content.shape === 'badge' && content.isPin ? 1 : 0.5,
+    },
   };
 }
 
