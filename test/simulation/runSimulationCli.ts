@@ -49,6 +49,7 @@ async function runWorker(
   const worker = fork(join(__dirname, 'simulationWorker.ts'));
   worker.on('message', onResult);
   worker.send(seeds);
+  process.once('SIGINT', () => worker.connected && worker.disconnect());
   await once(worker, 'exit');
 }
 
@@ -58,12 +59,14 @@ async function runSimulationCli(): Promise<void> {
   const workerCount = Math.min(options.workers, seedCount);
   const totals: EventCounts = {};
   let passedCount = 0;
+  let failedCount = 0;
 
   function handleResult(result: SeedResult) {
     if (options.trace) {
       console.log(result.trace.join('\n'));
     }
     if (result.failure !== null) {
+      failedCount += 1;
       console.log(describeFailure(result));
     } else if (++passedCount % 100 === 0) {
       console.log(`${passedCount} seeds passed`);
@@ -85,7 +88,7 @@ async function runSimulationCli(): Promise<void> {
     console.log(`${String(totals[name]).padStart(8)}  ${name}`);
   }
   console.log(
-    `${passedCount} of ${seedCount} seeds passed in ${Math.round(process.uptime())} s`,
+    `${passedCount} of ${seedCount} seeds passed and ${failedCount} failed in ${Math.round(process.uptime())} s`,
   );
   process.exitCode = passedCount === seedCount ? 0 : 1;
 }
