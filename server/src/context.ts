@@ -7,6 +7,7 @@ import type { Database } from './database/tables';
 import { createEventHub, type EventHub } from './events/createEventHub';
 import { MailQueue } from './mail/MailQueue';
 import { migrateDatabase, runWithMigrationLock } from './migrations';
+import { ensureStatistics } from './repositories/plannerStatistics';
 
 /** What services need; both the server and the admin CLI provide it. */
 export interface ServiceContext {
@@ -33,6 +34,7 @@ export async function openServiceContext(
   try {
     await runWithMigrationLock(database, async () => {
       await migrateDatabase(database, logger);
+      await ensureStatistics(database);
       await mailQueue.start();
     });
     const events = await createEventHub(databaseUrl, logger);

@@ -1,6 +1,7 @@
 import type { ServiceContext } from '../context';
 import { BufferedEntityStore } from '../repositories/BufferedEntityStore';
 import { lockOperation } from '../repositories/operations';
+import { analyzeAfterGrowth } from '../repositories/plannerStatistics';
 import { createJobMessages } from './createJobMessages';
 import { WRITE_HOOKS } from './writeHooks';
 
@@ -22,7 +23,15 @@ export async function runWriteTransaction<Result>(
       await runHook(store);
     }
     const jobMessages = await createJobMessages(store);
-    return { result, jobMessages, changeSequence: await store.flush() };
+    const changeSequence = await store.flush();
+    if (changeSequence !== null) {
+      await analyzeAfterGrowth(
+        transaction,
+        lastWrite.changeSequence,
+        changeSequence,
+      );
+    }
+    return { result, jobMessages, changeSequence };
   });
   if (commit.changeSequence !== null) {
     events.publishChange(operationId, commit.changeSequence);
