@@ -25,11 +25,14 @@ async function findRowsPerBounds<Name extends 'hazard' | 'obstacle'>(
 ): Promise<Entity<Name>[][]> {
   const { table } = ENTITY_TABLES[entity];
   const matches = await executor.execute<{ data: string; indexes: string }>(
-    `SELECT data, json_group_array(box.key) AS indexes
-     FROM json_each(?) AS box CROSS JOIN ${table}
-     WHERE south BETWEEN (box.value ->> 1) - ${MAX_LATITUDE_SPAN_SQL[entity]} AND box.value ->> 3
-       AND north >= box.value ->> 1 AND west <= box.value ->> 2 AND east >= box.value ->> 0
-       AND NOT deleted
+    // Without MATERIALIZED, the JSON is parsed again for every index entry in a box's latitudes.
+    `WITH box (key, min_lon, min_lat, max_lon, max_lat) AS MATERIALIZED (
+       SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)
+     )
+     SELECT data, json_group_array(box.key) AS indexes
+     FROM box CROSS JOIN ${table}
+     WHERE south BETWEEN min_lat - ${MAX_LATITUDE_SPAN_SQL[entity]} AND max_lat
+       AND west <= max_lon AND east >= min_lon AND north >= min_lat AND NOT deleted
      GROUP BY ${table}.rowid`,
     [JSON.stringify(boundsList)],
   );
