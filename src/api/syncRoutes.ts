@@ -9,7 +9,12 @@ import {
   type SyncResponse,
   type UploadParameters,
 } from '@swathline/domain';
+import { once } from 'es-toolkit';
+import { z } from 'zod';
 import type { HttpClient } from './types';
+
+// A download validates every row of the operation, which repays the code generation.
+export const getCompiledPullSchema = once(() => z.compile(pullResponseSchema));
 
 export function getChanges(
   api: HttpClient,
@@ -20,7 +25,7 @@ export function getChanges(
     method: 'GET',
     route: '/sync',
     query,
-    responseSchema: pullResponseSchema,
+    responseSchema: getCompiledPullSchema(),
     signal,
   });
 }

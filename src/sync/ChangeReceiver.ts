@@ -4,7 +4,7 @@ import { isApiError } from '../api/errors';
 import { getCheckpoint } from '../repositories/checkpointRepository';
 import { listRequeuedRowIds } from '../repositories/outboxRepository';
 import { CoalescingTask } from './CoalescingTask';
-import { pullChanges, pullHistoryPage } from './pullChanges';
+import { pullChanges, pullHistory } from './pullChanges';
 import type { SyncContext } from './types';
 
 const POLL_INTERVAL_MS = 10_000;
@@ -110,9 +110,7 @@ export class ChangeReceiver {
     const { database } = this.context;
     const hasRequeuedMutations = async () =>
       (await listRequeuedRowIds(database)).length > 0;
-    do {
-      await this.liveTask.waitUntilIdle();
-    } while (await pullHistoryPage(this.context));
+    await pullHistory(this.context, () => this.liveTask.waitUntilIdle());
     if (await hasRequeuedMutations()) {
       await this.handlers.waitForPush();
     }

@@ -6,12 +6,11 @@ import {
   listUploadableEntries,
 } from '../repositories/outboxRepository';
 import { CoalescingTask } from './CoalescingTask';
-import { pushOutbox } from './pushOutbox';
+import { MAX_TRACK_UPLOADS, pushOutbox } from './pushOutbox';
 import { isAttemptDue } from './retryPolicy';
 import type { SyncContext } from './types';
 import { uploadAttachment } from './uploadAttachment';
 
-const MAX_TRACK_UPLOADS = 4;
 const MAX_PHOTO_UPLOADS = 2;
 const STORAGE_FAILURE_DELAY_MS = 30_000;
 
@@ -90,7 +89,11 @@ export class OutboxSender {
     const isForced = this.shouldForceRows;
     this.shouldForceRows = false;
     this.lastPushTimeMs = this.context.adapters.clock.getTimeMs();
-    await pushOutbox(this.context, isForced);
+    await pushOutbox(
+      this.context,
+      isForced,
+      () => void this.scheduleTask.requestRun(),
+    );
     this.shouldForceFiles ||= isForced;
     void this.scheduleTask.requestRun();
   }

@@ -35,6 +35,11 @@ interface Exchange<Response extends SyncResponse> {
   replayGroupIds?: readonly string[];
 }
 
+export interface ReceivedResponse<Response> {
+  response: Response;
+  commitResponse(): Promise<Response | null>;
+}
+
 async function listAffectedGroupIds(
   transaction: Transaction,
   rows: RowSet,
@@ -99,11 +104,8 @@ function mergeWriteTokens(
   };
 }
 
-/**
- * Sends one pull, push or upload, and stores its response in one transaction.
- * Resolves null when a full download began instead or meanwhile: the caller must read its state again.
- */
-export async function exchangeWithServer<Response extends SyncResponse>(
+/** The first half of `exchangeWithServer`. */
+export async function receiveResponse<Response extends SyncResponse>(
   { adapters, database, memberId }: SyncContext,
   {
     checkpoint: { generation },
@@ -111,7 +113,7 @@ export async function exchangeWithServer<Response extends SyncResponse>(
     storeResponse,
     replayGroupIds = [],
   }: Exchange<Response>,
-): Promise<Response | null> {
+): Promise<ReceivedResponse<Response> | null> {
   const runInGeneration = <Result>(
     work: (
       transaction: Transaction,
@@ -154,31 +156,45 @@ export async function exchangeWithServer<Response extends SyncResponse>(
   }
 
   const serverOffsetMs = response.serverTime - adapters.clock.getTimeMs();
-  return runInGeneration(async (transaction, checkpoint) => {
-    const affectedGroupIds = await listAffectedGroupIds(
-      transaction,
-      response.rows,
-    );
-    // Once a generation has a cursor, a change of permission starts the next one.
-    const hasOverlappedFirstPull =
-      latest.liveCursor === null && checkpoint.liveCursor !== null;
-    await putServerRows(
-      transaction,
-      hasOverlappedFirstPull
-        ? await selectReadableRows(transaction, memberId, response)
-        : response.rows,
-      generation,
-    );
-    await acknowledgeStoredFiles(transaction, response);
-    await updateCheckpoint(transaction, {
-      serverOffsetMs,
-      ...mergeWriteTokens(checkpoint, latest.lastWrite, response.lastWrite),
+  const commitResponse = () =>
+    runInGeneration(async (transaction, checkpoint) => {
+      const affectedGroupIds = await listAffectedGroupIds(
+        transaction,
+        response.rows,
+      );
+      // Once a generation has a cursor, a change of permission starts the next one.
+      const hasOverlappedFirstPull =
+        latest.liveCursor === null && checkpoint.liveCursor !== null;
+      await putServerRows(
+        transaction,
+        hasOverlappedFirstPull
+          ? await selectReadableRows(transaction, memberId, response)
+          : response.rows,
+        generation,
+      );
+      await acknowledgeStoredFiles(transaction, response);
+      await updateCheckpoint(transaction, {
+        serverOffsetMs,
+        ...mergeWriteTokens(checkpoint, latest.lastWrite, response.lastWrite),
+      });
+      await storeResponse(transaction, response);
+      await rebuildVisibleRows(transaction, memberId, [
+        ...affectedGroupIds,
+        ...replayGroupIds,
+      ]);
+      return response;
     });
-    await storeResponse(transaction, response);
-    await rebuildVisibleRows(transaction, memberId, [
-      ...affectedGroupIds,
-      ...replayGroupIds,
-    ]);
-    return response;
-  });
+  return { response, commitResponse };
+}
+
+/**
+ * Sends one pull, push or upload, and stores its response in one transaction.
+ * Resolves null when a full download began instead or meanwhile: the caller must read its state again.
+ */
+export async function exchangeWithServer<Response extends SyncResponse>(
+  context: SyncContext,
+  exchange: Exchange<Response>,
+): Promise<Response | null> {
+  const received = await receiveResponse(context, exchange);
+  return received && received.commitResponse();
 }

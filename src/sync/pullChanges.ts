@@ -14,7 +14,7 @@ import {
 import { listRequeuedRowIds } from '../repositories/outboxRepository';
 import { scheduleRejectedRequeuedEntries } from '../repositories/outboxWriteRepository';
 import { deleteExpiredEntries } from './deleteExpiredEntries';
-import { exchangeWithServer } from './exchangeWithServer';
+import { exchangeWithServer, receiveResponse } from './exchangeWithServer';
 import { deleteStaleRows } from './fullDownload';
 import type { SyncContext } from './types';
 
@@ -85,14 +85,12 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   await deleteExpiredEntries(context, page.serverTime);
 }
 
-/** Resolves false when no history was left to request. */
-export async function pullHistoryPage(context: SyncContext): Promise<boolean> {
-  const checkpoint = await getCheckpoint(context.database);
-  const since = checkpoint.historyCursor;
-  if (since === null) {
-    return false;
-  }
-  await exchangeWithServer(context, {
+function receiveHistoryPage(
+  context: SyncContext,
+  checkpoint: SyncCheckpoint,
+  since: string,
+) {
+  return receiveResponse(context, {
     checkpoint,
     sendRequest: lastWrite =>
       getChanges(context.api, { since, lastWrite }, context.signal),
@@ -101,5 +99,34 @@ export async function pullHistoryPage(context: SyncContext): Promise<boolean> {
         historyCursor: page.hasMore ? page.cursor : null,
       }),
   });
-  return true;
+}
+
+/** Pulls until no history is left. Each page is requested while the previous one is being stored. */
+export async function pullHistory(
+  context: SyncContext,
+  waitForLivePull: () => Promise<void>,
+): Promise<void> {
+  await waitForLivePull();
+  const checkpoint = await getCheckpoint(context.database);
+  if (checkpoint.historyCursor === null) {
+    return;
+  }
+  let page = await receiveHistoryPage(
+    context,
+    checkpoint,
+    checkpoint.historyCursor,
+  );
+  while (page) {
+    await waitForLivePull();
+    const { hasMore, cursor } = page.response;
+    const nextPage = hasMore
+      ? receiveHistoryPage(context, checkpoint, cursor)
+      : null;
+    const commit = page.commitResponse();
+    // Either can still write to the database after the other has failed.
+    await Promise.allSettled([nextPage, commit]);
+    page = (await commit) && (await nextPage);
+  }
+  // A new generation may have begun meanwhile.
+  return pullHistory(context, waitForLivePull);
 }

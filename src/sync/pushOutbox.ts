@@ -24,6 +24,7 @@ import {
 } from './retryPolicy';
 import type { SyncContext } from './types';
 
+export const MAX_TRACK_UPLOADS = 4;
 // A UTF-16 code unit takes at most 3 bytes of UTF-8; the remainder covers the envelope.
 const MAX_BATCH_JSON_LENGTH = LIMITS.pushBatchBytes / 4;
 
@@ -46,6 +47,20 @@ function splitIntoBatches(entries: readonly RowEntry[]): RowEntry[][] {
     }
   }
   return batches;
+}
+
+/** With a backlog of tracks, the first batch ends early, so that their files fill the uplink while later batches await a response. */
+function planBatches(entries: readonly RowEntry[]): RowEntry[][] {
+  const closedTrackEntries = entries.filter(
+    ({ entity, content }) => entity === 'track' && content.payload.endAt,
+  );
+  const firstDeferredEntry = closedTrackEntries[MAX_TRACK_UPLOADS];
+  const splitIndex = firstDeferredEntry
+    ? entries.indexOf(firstDeferredEntry)
+    : 0;
+  return [entries.slice(0, splitIndex), entries.slice(splitIndex)].flatMap(
+    splitIntoBatches,
+  );
 }
 
 function dependsOnEntry(entry: RowEntry, earlier: RowEntry): boolean {
@@ -138,6 +153,7 @@ function pushBatch(
 export async function pushOutbox(
   context: SyncContext,
   isForced: boolean,
+  onPartialProgress: () => void,
 ): Promise<void> {
   const checkpoint = await getCheckpoint(context.database);
   const entries = await listPushableEntries(context.database);
@@ -145,7 +161,7 @@ export async function pushOutbox(
   if (!isForced && !entries.some(entry => isAttemptDue(entry, startedAtMs))) {
     return;
   }
-  const batches = splitIntoBatches(entries);
+  const batches = planBatches(entries);
   const unsentEntries: RowEntry[] = [];
   let lastError: unknown;
   while (batches.length > 0) {
@@ -158,7 +174,10 @@ export async function pushOutbox(
     }
     try {
       if (batch.length > 0 && !(await pushBatch(context, checkpoint, batch))) {
-        return pushOutbox(context, isForced);
+        return pushOutbox(context, isForced, onPartialProgress);
+      }
+      if (batches.length > 0) {
+        onPartialProgress();
       }
     } catch (error) {
       lastError = error;
