@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { Operation, SessionResponse } from '@swathline/domain';
 import type { Logger } from 'pino';
 import { parseConfig, type Environment } from '../../server/src/config';
+import type { ServiceContext } from '../../server/src/context';
 import { redeemAuthLink } from '../../server/src/services/auth';
 import { createAuthLink } from '../../server/src/services/authLinks';
 import { addMember, type Invitation } from '../../server/src/services/members';
@@ -48,6 +49,26 @@ interface TestServerOptions {
 const generateRandomText = () => randomBytes(9).toString('hex');
 export const generatePassword = generateRandomText;
 export const generateEmail = () => `${generateRandomText()}@example.test`;
+
+export async function createTestMember(
+  context: ServiceContext,
+  operationId: string,
+  overrides?: Partial<Invitation>,
+): Promise<TestMember> {
+  const member = await addMember(context, {
+    operationId,
+    email: generateEmail(),
+    name: 'Sam Reyes',
+    role: 'pilot',
+    ...overrides,
+  });
+  const token = await createAuthLink(context, 'invitation', member.id);
+  const password = generatePassword();
+  return {
+    ...(await redeemAuthLink(context, 'invitation', { token, password })),
+    password,
+  };
+}
 
 /** The real server on an ephemeral port, with its own database, media directory and SMTP capture. */
 export async function startTestServer({
@@ -97,22 +118,8 @@ export async function startTestServer({
     mail,
     createOperation: overrides =>
       createOperation(firstInstance.context, buildOperation(overrides)),
-    async createMember(operationId, overrides) {
-      const { context } = firstInstance;
-      const member = await addMember(context, {
-        operationId,
-        email: generateEmail(),
-        name: 'Sam Reyes',
-        role: 'pilot',
-        ...overrides,
-      });
-      const token = await createAuthLink(context, 'invitation', member.id);
-      const password = generatePassword();
-      return {
-        ...(await redeemAuthLink(context, 'invitation', { token, password })),
-        password,
-      };
-    },
+    createMember: (operationId, overrides) =>
+      createTestMember(firstInstance.context, operationId, overrides),
     startInstance: () => startInstance(),
     async restart(whileStopped) {
       await firstInstance.close();

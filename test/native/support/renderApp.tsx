@@ -4,6 +4,7 @@ import { Dimensions, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../../App';
 import { getAppServices } from '../../../src/context/getAppServices';
+import type { DeviceAdapters } from '../../../src/device';
 import { createTestDevice, type TestDevice } from '../../adapters';
 import { InMemoryServer } from '../../inMemoryServer';
 import { TestDateTimePicker, TestMapRenderer } from './viewAdapters';
@@ -45,9 +46,15 @@ export function createDeviceAdapters(device: TestDevice) {
 }
 
 /** Mounts the real App on the device's services, replacing any earlier mount. After `killApp` this is a relaunch. */
-export async function renderApp(device: TestDevice): Promise<void> {
+export async function renderApp(
+  device: TestDevice,
+  adapterOverrides?: Partial<DeviceAdapters>,
+): Promise<void> {
   await cleanup();
-  const deviceAdapters = createDeviceAdapters(device);
+  const deviceAdapters = {
+    ...createDeviceAdapters(device),
+    ...adapterOverrides,
+  };
   getAppServices.cache.set(deviceAdapters, device.app);
   const frame = { x: 0, y: 0, ...Dimensions.get('window') };
   await render(
