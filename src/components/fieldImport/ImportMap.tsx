@@ -11,7 +11,7 @@ import { CompactMap, computeFitBounds, MapView } from '../map';
 import { buildOperationFeatures } from '../map/scene/buildOperationFeatures';
 import type { ImportChoices, ImportRow } from './useImportChoices';
 
-const MAX_DRAWN_FIELD_COUNT = 500;
+export const MAX_DRAWN_FIELD_COUNT = 500;
 
 function buildRowFeatures(rows: ImportRow[], isEmphasized: boolean) {
   const fields = rows.map(({ index, boundary }) => ({

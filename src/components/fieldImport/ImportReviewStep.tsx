@@ -11,6 +11,7 @@ import { useUseCase } from '../../hooks/useUseCase';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { confirmFieldImport } from '../../usecases/confirmFieldImport';
 import {
+  AppText,
   FooterButton,
   NoticeBanner,
   Screen,
@@ -20,7 +21,7 @@ import {
   useToast,
 } from '../ui';
 import { ImportFieldList } from './ImportFieldList';
-import { ImportMap } from './ImportMap';
+import { ImportMap, MAX_DRAWN_FIELD_COUNT } from './ImportMap';
 import { ImportNamingInputs } from './ImportNamingInputs';
 import { SkippedShapesNotice } from './SkippedShapesNotice';
 import { useImportChoices } from './useImportChoices';
@@ -88,6 +89,11 @@ export function ImportReviewStep({
         />
       )}
       {!isTablet && <ImportMap choices={choices} isCompact />}
+      {preview.fields.length > MAX_DRAWN_FIELD_COUNT && (
+        <AppText variant="detail" color="muted">
+          {`The map shows the ${MAX_DRAWN_FIELD_COUNT} largest fields in view. Zoom in to see the others.`}
+        </AppText>
+      )}
       <StatTiles
         stats={[
           {

@@ -107,7 +107,7 @@ export function parseDecimal(text: string): number {
           .normalize('NFKC')
           .replace('−', '-')
           .replace(/^\((.+)\)$/, '-$1')
-          .replace(/[.,](?=\d{3}[.,])/g, '')
+          .replace(/[., ](?=\d{3}[.,])/g, '')
           .replace(',', '.'),
       )
     : NaN;

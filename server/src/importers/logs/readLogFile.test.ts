@@ -110,7 +110,7 @@ test.each([
 test('converts measurements with a stated unit, and omits the others', () => {
   expect(
     readContent(
-      'lat,lon,Alt (ft),Speed mph,Swath Width (m)\n40,-98,1000,100,30.48\n',
+      'lat,lon,Alt (ft),Speed mph,Swath Width (m)\n40,-98,1 000.0,100,30.48\n',
     ),
   ).toMatchObject({
     points: [{ alt: 304.8, spd: expect.closeTo(44.704) }],
