@@ -109,6 +109,8 @@ export const DEMO_JOBS: DemoJob[] = [
     status: 'completed',
     fieldNames: ['Windmill Pivot'],
     treatment: SOYBEAN_FUNGICIDE,
+    // The missing value puts this job's record in the dispatcher's review.
+    plan: { targetPest: '' },
   },
   {
     assignee: 'pilot2',

@@ -37,11 +37,11 @@ test("seedDemoOperation writes a full day once, and again the next day without l
   );
   expect(await listRows('field')).toHaveLength(25);
   expect((await listRows('track')).map(track => track.uploaded)).toEqual(
-    Array(7).fill(true),
+    Array(8).fill(true),
   );
   expect(
     (await listRows('photo')).filter(photo => photo.remoteUrl),
-  ).toHaveLength(7);
+  ).toHaveLength(8);
   expect((await listRows('record')).flatMap(record => record.flags)).toEqual(
     [],
   );

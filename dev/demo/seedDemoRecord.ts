@@ -5,7 +5,7 @@ import {
   type ApplicationRecord,
   type Job,
 } from '@swathline/domain';
-import { pick } from 'es-toolkit';
+import { pick, round } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { renderJpeg } from '../environment/renderJpeg';
 import { SPRAY_PROFILES } from '../simulator/planTrips';
@@ -20,12 +20,15 @@ interface RecordSeed {
   job: Job;
   fieldId: string;
   startAt: number;
+  isPartial: boolean;
 }
 
-/** Completes one field with a track, a record and a photo. */
+const PARTIAL_FIELD_RATIO = 0.4;
+
+/** Writes one field's track, record and photo. */
 export async function seedDemoRecord(
   { operation, listRows }: SeedContext,
-  { assignee: { member, api }, job, fieldId, startAt }: RecordSeed,
+  { assignee: { member, api }, job, fieldId, startAt, isPartial }: RecordSeed,
 ): Promise<ApplicationRecord> {
   const field = (await listRows('field')).find(({ id }) => id === fieldId)!;
   const prefill = createRecordPrefill({
@@ -37,11 +40,14 @@ export async function seedDemoRecord(
     loads: [],
     records: [],
   });
-  const points = simulateTrack(
+  const fieldPoints = simulateTrack(
     field.boundary,
     SPRAY_PROFILES[prefill.subject.method],
     startAt,
   );
+  const fieldRatio = isPartial ? PARTIAL_FIELD_RATIO : 1;
+  const points = fieldPoints.slice(0, fieldPoints.length * fieldRatio);
+  const acresApplied = round(prefill.acresApplied * fieldRatio, 2);
   const endAt = points.at(-1)!.t;
   const work = { jobId: job.id, fieldId, startAt, endAt };
   const [lon, lat] = field.centroid;
@@ -58,16 +64,17 @@ export async function seedDemoRecord(
     {
       ...work,
       ...prefill.subject,
-      ...pick(prefill, ['acresApplied', 'rigId', 'licenceNo']),
-      ...computeAppliedMix(prefill, prefill.acresApplied),
-      windMph: Math.round(4 + variation * 5),
+      ...pick(prefill, ['rigId', 'licenceNo']),
+      ...computeAppliedMix(prefill, acresApplied),
+      acresApplied,
+      windMph: isPartial ? 12 : Math.round(4 + variation * 5),
       windDir: 140 + 10 * Math.round(variation * 5),
       tempF: Math.round(71 + variation * 9),
-      isPartial: false,
+      isPartial,
       trackId: track.id,
       importedTrackId: null,
       photoIds: [photoId],
-      notes: '',
+      notes: isPartial ? 'Stopped for wind.' : '',
     },
     { createdAt: endAt },
   );

@@ -59,17 +59,21 @@ export async function seedJobProgress(
     await updateJob({ status }, context.crew.dispatcher);
   } else if (status !== 'sent') {
     await updateJob({ seenNoticeVersion: job.noticeVersion });
-    await updateJob({ status: status === 'paused' ? 'paused' : 'started' });
+    await updateJob({ status: 'started' });
   }
-  if (status === 'completed') {
+  if (status === 'completed' || status === 'paused') {
     for (const fieldId of job.fieldIds) {
       const record = await seedDemoRecord(context, {
         assignee,
         job,
         fieldId,
         startAt: timeMs,
+        isPartial: status === 'paused',
       });
       timeMs = record.endAt + 12 * MINUTE_MS;
     }
+  }
+  if (status === 'paused') {
+    await updateJob({ status });
   }
 }
