@@ -9,7 +9,7 @@ import {
 /** Douglas-Peucker is quadratic on back-and-forth passes; fixed windows keep the total linear. */
 const WINDOW_VERTEX_COUNT = 256;
 
-/** Returns a subset of `points`, with both ends, that stays within `toleranceM` of the line. For display only. */
+/** Returns a subset of `points`, with both ends, that stays within `toleranceM` of the line. */
 export function simplifyLine(
   points: readonly LonLat[],
   toleranceM: number,

@@ -70,6 +70,15 @@ describe('computeCoverage', () => {
     );
   });
 
+  it('draws a pass with 0.5 m of GPS jitter as a rectangle', () => {
+    const points = range(61).map(index =>
+      buildOffsetFix(index, index * 5, (index % 2) / 2, true),
+    );
+    const { swaths, coveredAcres } = computeSquareCoverage(points);
+    expect(swaths[0]!.coordinates[0]).toHaveLength(5);
+    expect(coveredAcres).toEqual(matchAcres(300 * 20));
+  });
+
   it('joins fixes 5 s apart but neither draws nor sprays a longer gap', () => {
     const coverage = computeSquareCoverage(
       buildSprayedLine([0, 5, 10.001, 11.001]),

@@ -1,4 +1,4 @@
-import { convertToAcres } from '../geometry';
+import { convertToAcres, simplifyLine } from '../geometry';
 import type { LonLat, Polygon, Track } from '../model';
 import { findSprayedPasses, splitTrackAtGaps } from './splitTrack';
 import {
@@ -7,6 +7,9 @@ import {
   uniteRegions,
 } from './SwathClipper';
 import type { TrackLogPoint } from './trackLog';
+
+/** Within each source's GPS error. The time to unite swaths grows with vertices × passes. */
+const PASS_TOLERANCES_M = { phone: 1, import: 0.25 };
 
 export interface CoverageInput {
   boundary: Polygon;
@@ -33,14 +36,16 @@ export function computeCoverage({
   points,
   swaths = [],
   swathWidthFt,
-  source,
+  source = 'phone',
 }: CoverageInput): Coverage {
   const trackLines = splitTrackAtGaps(points, source);
   const passes = findSprayedPasses(points, source);
   const clipper = new SwathClipper(boundary);
   const regions =
     swaths.length === 0 && swathWidthFt
-      ? passes.map(pass => clipper.bufferPasses([pass], swathWidthFt))
+      ? passes
+          .map(pass => simplifyLine(pass, PASS_TOLERANCES_M[source]))
+          .map(pass => clipper.bufferPasses([pass], swathWidthFt))
       : swaths.map(swath => clipper.projectPolygon(swath));
   if (regions.length === 0) {
     return { trackLines, passes, swaths: [], coveredAcres: null };
