@@ -1,5 +1,5 @@
 import {
-  getRecordReview,
+  findFieldConflict,
   LIMITS,
   type ApplicationRecord,
 } from '@swathline/domain';
@@ -41,11 +41,7 @@ async function findConflictingIds(executor: SqlExecutor): Promise<string[]> {
   const groups = groupBy(candidates, record => record.jobId + record.fieldId);
   return Object.values(groups).flatMap(records =>
     records
-      .filter(record =>
-        getRecordReview({ record, records, tracks: [], photos: [] }).items.some(
-          ({ kind }) => kind === 'duplicate' || kind === 'acresExceedField',
-        ),
-      )
+      .filter(record => findFieldConflict(record, records))
       .map(record => record.id),
   );
 }

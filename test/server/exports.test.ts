@@ -102,7 +102,28 @@ describe('GET /exports/records.csv', () => {
       (await readCsv()).map(row => `${row.Duplicate} ${row.Acres}`),
     ).toEqual(['Yes 150', 'Yes 75', 'Yes 75', 'No 60', 'No 90', 'Yes ']);
     expect(await readCsv('from=2026-07-15')).toMatchObject([
-      { Duplicate: 'Yes', Acres: '' },
+      {
+        Duplicate: 'Yes',
+        'Acres warning':
+          'Repeats another record, so its 150.00 ac are not counted.',
+        Acres: '',
+        'Area of product (ac)': '',
+      },
+    ]);
+  });
+
+  test('warns when a partial and a whole record exceed their field', async () => {
+    const work = { jobId: createId(), fieldId: createId() };
+    const { readCsv } = await createOffice([
+      { ...work, isPartial: true, acresApplied: 60 },
+      work,
+      {},
+    ]);
+    const warning = '210.00 ac are recorded on a field of 150.00 ac.';
+    expect((await readCsv()).map(row => row['Acres warning'])).toEqual([
+      warning,
+      warning,
+      '',
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { formatAcres, formatCount } from '../format';
 import type { ApplicationRecord, Photo, RecordFlag, Track } from '../model';
 import { sumFractions } from '../quantities';
@@ -159,22 +159,32 @@ export function getOwnReviewItems(record: ApplicationRecord): ReviewItem[] {
   return items;
 }
 
-function getReviewItems(input: RecordReviewInput): ReviewItem[] {
-  const { record, records } = input;
-  const items: ReviewItem[] = [];
-  const recordedAcres = sumAcres([record, ...getSiblings(record, records)]);
+/** The review item of a record that repeats its field, or whose field has too many acres recorded in all. */
+export function findFieldConflict(
+  record: ApplicationRecord,
+  records: readonly SiblingRecord[],
+): ReviewItem | null {
   if (isDuplicateRecord(record, records)) {
-    items.push({
+    return {
       kind: 'duplicate',
       text: 'This field has a second record on the same job.',
-    });
-  } else if (recordedAcres > record.fieldAcres * ACRE_TOLERANCE_RATIO) {
-    items.push({
-      kind: 'acresExceedField',
-      text: `${formatAcres(recordedAcres)} are recorded on a field of ${formatAcres(record.fieldAcres)}.`,
-    });
+    };
   }
-  items.push(...getOwnReviewItems(record));
+  const recordedAcres = sumAcres([record, ...getSiblings(record, records)]);
+  return recordedAcres > record.fieldAcres * ACRE_TOLERANCE_RATIO
+    ? {
+        kind: 'acresExceedField',
+        text: `${formatAcres(recordedAcres)} are recorded on a field of ${formatAcres(record.fieldAcres)}.`,
+      }
+    : null;
+}
+
+function getReviewItems(input: RecordReviewInput): ReviewItem[] {
+  const { record, records } = input;
+  const items = compact([
+    findFieldConflict(record, records),
+    ...getOwnReviewItems(record),
+  ]);
   const uploadingFiles = getUploadingFiles(input);
   if (uploadingFiles.length > 0) {
     items.push({

@@ -1,5 +1,7 @@
 import {
   computeSprayGal,
+  findFieldConflict,
+  formatAcres,
   formatRecordNumber,
   formatZoneName,
   getReentry,
@@ -30,6 +32,9 @@ function formatLocalTime(timestamp: number, timeZone: string): string {
   return `${date} ${[hour, minute].map(part => String(part).padStart(2, '0')).join(':')}`;
 }
 
+const getCountedAcres = (record: CsvRecord) =>
+  isAcreageRepeated(record, record.fieldRecords) ? null : record.acresApplied;
+
 /** Repeated on each row of a record. */
 const RECORD_COLUMNS: Record<string, (record: CsvRecord) => Cell> = {
   Record: formatRecordNumber,
@@ -40,12 +45,15 @@ const RECORD_COLUMNS: Record<string, (record: CsvRecord) => Cell> = {
   Field: record => record.fieldName,
   Partial: record => record.isPartial,
   Duplicate: record => isDuplicateRecord(record, record.fieldRecords),
+  'Acres warning': record =>
+    getCountedAcres(record) === null
+      ? `Repeats another record, so its ${formatAcres(record.acresApplied)} are not counted.`
+      : findFieldConflict(record, record.fieldRecords)?.text,
 };
 
 /** Filled only on a record's first row, so that each column can be summed. */
 const SUM_COLUMNS: Record<string, (record: CsvRecord) => Cell> = {
-  Acres: record =>
-    isAcreageRepeated(record, record.fieldRecords) ? null : record.acresApplied,
+  Acres: getCountedAcres,
   'Spray gal': record => computeSprayGal(record)?.round(1).valueOf(),
 };
 
@@ -60,7 +68,7 @@ const PRODUCT_COLUMNS: Record<
   'Rate unit': product => product.rateUnit,
   Total: product => product.amount,
   'Total unit': product => product.unit,
-  'Area of product (ac)': (_product, record) => record.acresApplied,
+  'Area of product (ac)': (_product, record) => getCountedAcres(record),
   'REI hours': product => product.reiHours,
 };
 
