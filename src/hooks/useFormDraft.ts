@@ -15,6 +15,13 @@ const FORM_DRAFT: DraftKind<FieldValues> = {
   schema: z.record(z.string(), z.unknown()),
 };
 
+interface FormDraftOptions {
+  /** "all" is for a new row whose initial values depend on where the form was opened. */
+  storedValues?: 'changed' | 'all';
+  /** Runs after the member's discarded draft is deleted. */
+  onDiscard?(): Promise<void>;
+}
+
 /**
  * Autosaves a form of JSON values, restores it when the form next opens with the same `draftKey`,
  * and asks before leaving with unsaved changes. After a save, await `closeDraft`, then navigate.
@@ -22,8 +29,7 @@ const FORM_DRAFT: DraftKind<FieldValues> = {
 export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   draftKey: string,
-  /** "all" is for a new row whose initial values depend on where the form was opened. */
-  storedValues: 'changed' | 'all' = 'changed',
+  { storedValues = 'changed', onDiscard }: FormDraftOptions = {},
 ) {
   const { getValues, reset, subscribe } = form;
   const { database, adapters } = useMemberServices();
@@ -98,7 +104,14 @@ export function useFormDraft<Values extends FieldValues, Output>(
     writer,
   ]);
 
-  const liftGuard = useLeaveGuard(hasUnsavedChanges, () => writer.closeDraft());
+  const liftGuard = useLeaveGuard(hasUnsavedChanges, () =>
+    writer
+      .closeDraft()
+      .then(onDiscard)
+      .catch(error =>
+        errorLog.logError(`onDiscard failed: key=${draftKey}`, error),
+      ),
+  );
 
   return {
     hasUnsavedChanges,

@@ -52,11 +52,9 @@ function useJobEditor({ initialPlan, details, draftKey }: JobEditorFormProps) {
     useMemo(() => createJobFormSchema(locale), [locale]),
     createJobFormValues(initialPlan, locale),
   );
-  const { draftStatus, closeDraft } = useFormDraft(
-    form,
-    draftKey,
-    openedJob ? 'changed' : 'all',
-  );
+  const { draftStatus, closeDraft } = useFormDraft(form, draftKey, {
+    storedValues: openedJob ? 'changed' : 'all',
+  });
   const [assigneeId, unit] = useWatch({
     control: form.control,
     name: ['assigneeId', 'capacityUnit'],

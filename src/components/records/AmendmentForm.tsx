@@ -14,6 +14,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUseCase } from '../../hooks/useUseCase';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { removePhotoFiles } from '../../services/recording/photoStorage';
 import { amendRecord } from '../../usecases/amendRecord';
 import { AppliedStep } from '../recordForm/AppliedStep';
 import { EquipmentStep } from '../recordForm/EquipmentStep';
@@ -37,19 +38,27 @@ export function AmendmentForm({
   initialRecord: ApplicationRecord;
 }) {
   const navigation = useAppNavigation();
-  const { serverClock } = useMemberServices();
+  const services = useMemberServices();
   const locale = useLocale();
   const showToast = useToast();
   const [{ record, schema, defaults }] = useState(() => ({
     record: initialRecord,
     schema: createAmendmentFormSchema(initialRecord, {
       locale,
-      getNowMs: () => serverClock.getTimeMs(),
+      getNowMs: () => services.serverClock.getTimeMs(),
     }),
     defaults: getAmendmentDefaults(initialRecord, locale),
   }));
   const form = useSchemaForm(schema, defaults);
-  const draft = useFormDraft(form, `amendment:${record.id}`);
+  const draft = useFormDraft(form, `amendment:${record.id}`, {
+    onDiscard: () =>
+      removePhotoFiles(
+        services,
+        form
+          .getValues('photos')
+          .filter(({ id }) => !record.photoIds.includes(id)),
+      ),
+  });
   const photos = useAmendmentPhotos(
     form,
     record.photoIds,

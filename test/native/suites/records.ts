@@ -1,4 +1,6 @@
-import { describe, it } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
+import { readdirSync } from 'node:fs';
+import { TEST_PHOTO_BYTES } from '../../adapters/workflows';
 import { buildPhoto, buildRecord } from '../../builders';
 import {
   enterText,
@@ -38,6 +40,41 @@ describe('records', () => {
     await expectTexts('Azoxy 2SC total: 140.00 gal');
     await pressControl('Save amendment');
     await expectTexts('Rev. 2', '140.00 gal');
+  });
+
+  it('deletes only the unsaved photo of a discarded amendment', async () => {
+    const { device } = await renderSignedInApp({
+      size: 'tablet',
+      buildRows: memberId => ({
+        record: [buildRecord({ completedBy: memberId })],
+      }),
+    });
+    const listPhotoFiles = () =>
+      readdirSync(device.disk.rootDirectory, { recursive: true }).filter(path =>
+        `${path}`.includes('/photos/'),
+      );
+    async function addPhoto(expectedCount: number) {
+      device.interactions.photoPickResults.push({
+        status: 'picked',
+        uris: [device.disk.createTemporaryFile(TEST_PHOTO_BYTES)],
+      });
+      await pressControl('Amend');
+      await pressControl('Choose photos');
+      await expectTexts(`${expectedCount} of 10`);
+      expect(listPhotoFiles()).toHaveLength(expectedCount);
+    }
+    await pressControl('Records', 'tab');
+    await addPhoto(1);
+    await pressControl('Review changes');
+    await pressControl('Save amendment');
+    await expectTexts('Rev. 2');
+    const savedFiles = listPhotoFiles();
+
+    await addPhoto(2);
+    await pressBack();
+    await pressControl('Discard');
+    await expectNoText('Amend record');
+    expect(listPhotoFiles()).toEqual(savedFiles);
   });
 
   it('lets a dispatcher void a record beside the list, which leaves the export', async () => {
