@@ -1,4 +1,5 @@
 export * from './computeAppliedMix';
+export * from './createAmendmentPrefill';
 export * from './createJobSnapshot';
 export * from './createRecordFormSchema';
 export * from './createRecordPrefill';

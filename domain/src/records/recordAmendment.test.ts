@@ -64,6 +64,13 @@ describe('createAmendmentFormSchema', () => {
       },
     ],
     [
+      'an unknown spray volume of liquid products',
+      {
+        productTotals: [FUNGICIDE, { ...SURFACTANT, amount: null }],
+        sprayGalPerAc: null,
+      },
+    ],
+    [
       'averaged rates',
       {
         productTotals: [{ ...FUNGICIDE, rate: 1800 / 151.37 }],

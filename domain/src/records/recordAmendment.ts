@@ -4,16 +4,18 @@ import { createTypedNumberSchema, formatTypedNumber } from '../format';
 import {
   productTotalSchema,
   recordContentSchema,
-  recordSubjectSchema,
   type RecordContent,
 } from '../model';
 import { computeAppliedMix } from './computeAppliedMix';
+import {
+  createAmendmentPrefill,
+  listTypedTotals,
+} from './createAmendmentPrefill';
 import {
   createRecordFormSchema,
   type RecordFormOptions,
   type RecordFormOutput,
 } from './createRecordFormSchema';
-import { recordProductSchema, type RecordPrefill } from './createRecordPrefill';
 import { parseProductCorrections } from './parseProductCorrections';
 import {
   recordFormValuesSchema,
@@ -32,40 +34,12 @@ export const AMENDABLE_TEXTS = [
   'operationLicenceNo',
 ] as const;
 
-/** Rebuilds the form's mix from the record alone, so later edits of the job or its products stay out of it. */
-export function createAmendmentPrefill(record: RecordContent): RecordPrefill {
-  const { productTotals, sprayGalPerAc } = record;
-  return {
-    ...pick(record, ['rigId', 'licenceNo']),
-    subject: pick(record, recordSubjectSchema.keyof().options),
-    acresApplied: record.fieldAcres,
-    markedMixes: [],
-    recipe: {
-      carrierBasis: sprayGalPerAc === null ? 'water' : 'totalSpray',
-      carrierGalPerAc: sprayGalPerAc ?? 0,
-      lines: productTotals.map(total => ({
-        ...pick(total, ['productId', 'name', 'rate', 'rateUnit']),
-        form: total.unit === 'lb' ? 'dry' : 'liquid',
-        density: null,
-      })),
-    },
-    products: productTotals.map(total => recordProductSchema.parse(total)),
-  };
-}
-
 export function getAmendmentDefaults(
   record: RecordContent,
   locale: string,
 ): RecordFormValues {
   const formatValue = (value: number | null) =>
     value === null ? '' : formatTypedNumber(value, locale);
-  const computedTotals = computeAppliedMix(
-    createAmendmentPrefill(record),
-    record.acresApplied,
-  ).productTotals;
-  const typedTotals = record.productTotals.filter(
-    ({ amount }, index) => amount && amount !== computedTotals[index]?.amount,
-  );
   return {
     ...formatRecordTimes(record, record.timezone),
     ...pick(record, ['isPartial', 'rigId', 'licenceNo', 'notes']),
@@ -74,7 +48,7 @@ export function getAmendmentDefaults(
       formatValue,
     ),
     productCorrections: Object.fromEntries(
-      typedTotals.map(({ productId, amount }) => [
+      listTypedTotals(record).map(({ productId, amount }) => [
         productId,
         { amountText: formatValue(amount) },
       ]),

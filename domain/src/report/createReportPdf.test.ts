@@ -130,6 +130,20 @@ describe('createReportPdf', () => {
     ]);
   });
 
+  it('states the effective rate of a total that differs from rate × acres', async () => {
+    const rate = { rate: 12, rateUnit: 'fl oz/ac' } as const;
+    const [text] = await renderPages(
+      buildReportEntry({
+        productTotals: [
+          buildProductTotal({ ...rate, name: 'Computed', amount: 14.06 }),
+          buildProductTotal({ ...rate, name: 'Typed', amount: 20 }),
+        ],
+      }),
+    );
+    // 20 gal × 128 / 150 ac
+    expect(text).toContain('they work out to: Typed, 17.1 fl oz/ac.');
+  });
+
   it('marks every page of a void record', async () => {
     const reason = 'Wrong field. '.repeat(700);
     const voiding = {
@@ -156,7 +170,15 @@ describe('createReportPdf', () => {
     [{}, 'Phone GPS track Estimate: about 5.9 ac covered'],
     [
       { source: 'import', fileName: 'log.zip' },
-      'Imported log: log.zip 5.87 ac covered',
+      'Imported log: log.zip 5.87 ac covered inside the boundary, with a swath of 100 ft.',
+    ],
+    [
+      {
+        source: 'import',
+        startAt: Date.parse('2026-07-14T04:00Z'),
+        endAt: Date.parse('2026-07-14T04:59Z'),
+      },
+      'from another day (Jul 13, 2026)',
     ],
     [{ swathWidthFt: null }, 'No swath width was set'],
   ] as const)(

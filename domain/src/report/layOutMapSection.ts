@@ -114,7 +114,7 @@ export function layOutMapSection(
   const { record, hazards, trackFile } = entry;
   const coverage = trackFile && computeRecordCoverage(record, trackFile);
   const { sourceText = NO_TRACK_LABEL, coverageText = '' } = coverage
-    ? describeCoverage(coverage)
+    ? describeCoverage(coverage, record)
     : {};
   const missingText = describeMissingTrack(entry, options);
   const legendSections = [

@@ -26,7 +26,7 @@ import {
 } from './reportStyle';
 import type { ReportEntry, ReportOptions } from './types';
 
-const MIN_MAP_HEIGHT = 170;
+const MIN_MAP_HEIGHT = 150;
 const MAX_MAP_HEIGHT = 330;
 
 function layOutSignature(

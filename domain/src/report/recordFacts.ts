@@ -14,6 +14,7 @@ import {
   formatSprayVolume,
   getMethodVocabulary,
   lacksEpaNumber,
+  listTypedTotals,
   NOT_RECORDED_LABEL,
 } from '../records';
 import {
@@ -152,12 +153,38 @@ export function layOutFactPanel(
   };
 }
 
+/** Explains each row in which the rate does not give the total. */
+function layOutTypedTotals(
+  fonts: ReportFonts,
+  record: ApplicationRecord,
+): Block[] {
+  const rateText = listTypedTotals(record)
+    .flatMap(({ name, effectiveRate, rateUnit }) =>
+      effectiveRate
+        ? `${name}, ${formatRate(Number(effectiveRate.toPrecision(3)), rateUnit)}`
+        : [],
+    )
+    .join('; ');
+  return layOutText(
+    fonts,
+    rateText &&
+      `Totals entered by hand, and the rates they work out to: ${rateText}.`,
+    TEXT_STYLES.caption,
+  );
+}
+
 export function layOutProducts(
   fonts: ReportFonts,
-  { productTotals }: ApplicationRecord,
+  record: ApplicationRecord,
 ): Block[] {
-  return productTotals.length > 0
-    ? layOutTable(fonts, PRODUCT_COLUMNS, productTotals)
+  return record.productTotals.length > 0
+    ? joinSections(
+        [
+          layOutTable(fonts, PRODUCT_COLUMNS, record.productTotals),
+          layOutTypedTotals(fonts, record),
+        ],
+        3,
+      )
     : [
         layOutHeading(fonts, 'Product'),
         ...layOutText(fonts, 'Water only', TEXT_STYLES.strong),

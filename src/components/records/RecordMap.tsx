@@ -50,7 +50,7 @@ export function RecordMap({ details, isDownloading }: RecordMapProps) {
       operationLayer: { hiddenIds: [fieldId] },
     };
   }, [coverage, fieldBoundary, fieldId]);
-  const description = coverage && describeCoverage(coverage);
+  const description = coverage && describeCoverage(coverage, details.record);
   return (
     <SectionCard title="As applied" layout="content">
       <CompactMap
