@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { groupBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { ImportRunner } from '../../server/src/importers/ImportRunner';
 import { assertWithin } from './assertWithin';
 import type { CorpusCheck } from './types';
 
@@ -30,9 +29,13 @@ function assertAcres(
   );
 }
 
-export const checkBoundaryFile: CorpusCheck = async ({ path, entry }) => {
+export const checkBoundaryFile: CorpusCheck = async ({
+  path,
+  entry,
+  importRunner,
+}) => {
   const reference = referenceSchema.parse(entry);
-  const parsing = new ImportRunner().runTask('parseBoundaries', { path });
+  const parsing = importRunner.runTask('parseBoundaries', { path });
   if (reference.assumed_crs !== 'EPSG:4326') {
     await assert.rejects(parsing, /projected coordinates and no \.prj/);
     return 'refused: projected, without a .prj';

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { decodeTrack } from '@swathline/domain';
 import { z } from 'zod';
-import { ImportRunner } from '../../server/src/importers/ImportRunner';
 import { assertWithin } from './assertWithin';
 import type { CorpusCheck } from './types';
 
@@ -10,10 +9,13 @@ const referenceSchema = z.object({
   timing: z.object({ start_time: z.string(), end_time: z.string() }).optional(),
 });
 
-export const checkLogFile: CorpusCheck = async ({ path, entry }) => {
+export const checkLogFile: CorpusCheck = async ({
+  path,
+  entry,
+  importRunner,
+}) => {
   const { record_count: recordCount, timing } = referenceSchema.parse(entry);
-  const runner = new ImportRunner();
-  const log = await runner.runTask('parseLog', { path });
+  const log = await importRunner.runTask('parseLog', { path });
   const { points, swaths } = decodeTrack(log.encodedTrack);
   assert.equal(points.length + log.swathCount, recordCount);
   if (timing && points.length > 0) {
@@ -26,7 +28,7 @@ export const checkLogFile: CorpusCheck = async ({ path, entry }) => {
     );
     assertWithin('endAt', Math.max(...times), Date.parse(timing.end_time), 1);
   }
-  await assert.rejects(runner.runTask('parseBoundaries', { path }), {
+  await assert.rejects(importRunner.runTask('parseBoundaries', { path }), {
     code: 'import_refused',
   });
   const sprayingCount = points.filter(point => point.spraying).length;

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
+import { ImportRunner } from '../../server/src/importers/ImportRunner';
 import { checkBoundaryFile } from './checkBoundaryFile';
 import { checkGeodesyFile } from './checkGeodesyFile';
 import { checkLogFile } from './checkLogFile';
@@ -29,6 +30,7 @@ async function runCorpusChecks(
   const manifest = manifestSchema.parse(
     JSON.parse(await readFile(resolve(directory, 'manifest.json'), 'utf8')),
   );
+  const importRunner = new ImportRunner();
   const counts = { passed: 0, failed: 0 };
   for (const entry of [...manifest, GEODESY_ENTRY].filter(({ file }) =>
     file.includes(pathFilter),
@@ -39,7 +41,11 @@ async function runCorpusChecks(
     };
     const checkFile = CHECKS_BY_KIND[dirname(entry.file)];
     if (checkFile) {
-      await checkFile({ path: resolve(directory, entry.file), entry }).then(
+      await checkFile({
+        path: resolve(directory, entry.file),
+        entry,
+        importRunner,
+      }).then(
         summary => reportResult('passed', summary),
         error => reportResult('failed', error),
       );
