@@ -11,7 +11,7 @@ const POLL_INTERVAL_MS = 10_000;
 // Bounds the delay when an event is lost although the socket is up.
 const CONNECTED_POLL_INTERVAL_MS = 120_000;
 // socket.io does not reconnect after a refused handshake or a disconnect by the server.
-const POLLS_PER_SOCKET_RESTART = 6;
+const SOCKET_RESTART_INTERVAL_MS = 60_000;
 
 interface ReceiverHandlers {
   onActivityChange(): void;
@@ -25,7 +25,7 @@ export class ChangeReceiver {
   hasPullFailed = false;
   private readonly liveTask: CoalescingTask;
   private readonly historyTask: CoalescingTask;
-  private disconnectedPollCount = 0;
+  private socketOpenedAtMs = 0;
   private cancelPoll = noop;
   private closeSocket = noop;
 
@@ -66,7 +66,7 @@ export class ChangeReceiver {
   connectSocket(): void {
     this.closeSocket();
     this.isSocketConnected = false;
-    this.disconnectedPollCount = 0;
+    this.socketOpenedAtMs = this.context.adapters.clock.getTimeMs();
     this.closeSocket = this.context.adapters.networkTransport.connectSocket(
       this.sessionToken,
       {
@@ -134,8 +134,14 @@ export class ChangeReceiver {
         return;
       }
       void this.requestPull();
-      this.disconnectedPollCount += this.isSocketConnected ? 0 : 1;
-      if (this.disconnectedPollCount >= POLLS_PER_SOCKET_RESTART) {
+      // The absolute value allows for a device clock that was set back.
+      const socketAgeMs = Math.abs(
+        adapters.clock.getTimeMs() - this.socketOpenedAtMs,
+      );
+      if (
+        !this.isSocketConnected &&
+        socketAgeMs >= SOCKET_RESTART_INTERVAL_MS
+      ) {
         this.connectSocket();
       }
     }, delayMs);
