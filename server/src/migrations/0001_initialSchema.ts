@@ -34,6 +34,8 @@ const SCHEMA = sql`
   create index entities_by_entity on entities (operation_id, entity, start_at);
   create index entities_by_parent on entities (operation_id, parent_id) where parent_id is not null;
   create index entities_by_job_date on entities (operation_id, job_date) where job_date is not null;
+  create index records_by_customer on entities (operation_id, lower(document->>'customer'), start_at)
+    where entity = 'record';
   create index entities_open_jobs on entities (operation_id) where is_open_job;
   create index entities_by_bounds on entities using gist (search_bounds) where search_bounds is not null;
 
