@@ -22,7 +22,7 @@ const listKeys = async (executor: SqlExecutor) =>
   );
 
 describe('migrations', () => {
-  test('model app fault 11: a kill at any write of a fresh install runs no migration twice', async () => {
+  test('a kill at any write of a fresh install runs no migration twice', async () => {
     for (
       let killIndex = 0;
       killIndex < MIGRATIONS.flat().length + 2;
@@ -98,7 +98,7 @@ describe('transactions', () => {
     expect(await listKeys(database)).toEqual([]);
   });
 
-  test('model app fault 10: a nested transaction is rolled back instead of deadlocking the database', async () => {
+  test('a nested transaction is rolled back instead of deadlocking the database', async () => {
     const { device, openDatabase } = createDevice();
     const database = await openDatabase();
     const onRejected = vi.fn();

@@ -24,7 +24,7 @@ test('polls once every 10 s only while the socket is down', async () => {
   expect(pilot.network.countRequests('GET /sync')).toBe(2);
 });
 
-test('model app fault 3: a hung pull times out, and the next one catches up', async () => {
+test('a hung pull times out, and the next one catches up', async () => {
   const { server, pilot } = await startCrew();
   const gate = createGate('request');
   pilot.network.injectFault(gate.fault, { route: 'GET /sync', count: 1 });

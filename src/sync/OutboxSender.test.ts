@@ -130,7 +130,7 @@ describe('retries', () => {
 });
 
 describe('deadlines', () => {
-  test('model app fault 3: a hung push holds back no pull, and times out from location callbacks in the background', async () => {
+  test('a hung push holds back no pull, and times out from location callbacks in the background', async () => {
     const { server, pilot, dispatcher, job } = await startCrew();
     const gate = createGate('request');
     pilot.network.injectFault(gate.fault, { ...PUSH, count: 1 });
@@ -154,7 +154,7 @@ describe('deadlines', () => {
     expect(server.listRows('job')).toMatchObject([{ status: 'started' }]);
   });
 
-  test('model app fault 7: a photo upload may take an hour while it progresses, and times out when it stalls', async () => {
+  test('a photo upload may take an hour while it progresses, and times out when it stalls', async () => {
     const { server, pilot, job } = await startCrew();
     const gate = createGate('request');
     pilot.network.injectFault(gate.fault, { route: 'POST /photos', count: 1 });

@@ -106,7 +106,7 @@ describe('commitMutation', () => {
 });
 
 describe('G3 and G4: pending work', () => {
-  test('model app fault 1: a pull keeps a pending Start and shows the new plan', async () => {
+  test('a pull keeps a pending Start and shows the new plan', async () => {
     const { pilot, dispatcher, job } = await startCrew();
     pilot.network.injectFault(dropRequest, { route: 'POST /sync/push' });
     await commitAndWait(

@@ -103,7 +103,7 @@ describe('G1: saved work reaches the server exactly once', () => {
     });
   });
 
-  test('model app fault 6: after a kill at any write, the server has all of a record and its photos or nothing', async () => {
+  test('after a kill at any write, the server has all of a record and its photos or nothing', async () => {
     const killCount = await runWithEveryKill(async killBeforeWrite => {
       const { server, pilot, dispatcher, job } = await startCrew();
       dispatcher.killApp();
@@ -191,7 +191,7 @@ describe('G1: saved work reaches the server exactly once', () => {
 });
 
 describe('G2: devices converge', () => {
-  test('model app fault 2: a kill at any write of a paged pull skips no row and keeps the cursor', async () => {
+  test('a kill at any write of a paged pull skips no row and keeps the cursor', async () => {
     const { server, pilot, dispatcher } = await startCrew();
     dispatcher.killApp();
     server.pageRowCount = 2;

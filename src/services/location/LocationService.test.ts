@@ -150,7 +150,7 @@ test("one subscriber's exception does not keep a fix from another", async () => 
   expect(device.system.loggedErrors.splice(0)).toHaveLength(1);
 });
 
-test('model app fault 9: location continues after a session expires, and stops for good at sign-out', async () => {
+test('location continues after a session expires, and stops for good at sign-out', async () => {
   const { server, account, device, service, getActivity } = await startDevice();
   service.subscribe(SHARING);
   server.revokeSessions(account.email);

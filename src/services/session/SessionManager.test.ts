@@ -27,7 +27,7 @@ describe('start-up', () => {
     ["a proxy's 401", respondWithHtml(401)],
     ['a server error', respondWithError('internal_error')],
   ])(
-    'model app fault 5: %s leaves the member signed in with their jobs',
+    '%s leaves the member signed in with their jobs',
     async (_title, fault) => {
       const { pilot } = await startCrew();
       pilot.network.injectFault(fault);
@@ -189,7 +189,7 @@ describe('sign-out', () => {
   });
 });
 
-test("G7, model app fault 4: a second member of a shared device neither sees nor sends the first one's work", async () => {
+test("G7: a second member of a shared device neither sees nor sends the first one's work", async () => {
   const { server, pilot, dispatcher: device } = await startCrew();
   const removeFault = device.network.injectFault(dropRequest, {
     route: 'POST /sync/push',
