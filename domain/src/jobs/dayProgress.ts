@@ -1,5 +1,5 @@
 import { sortBy, sumBy } from 'es-toolkit';
-import type { PlannedLoad } from '../loads';
+import type { LoadGroup, PlannedLoad } from '../loads';
 import { COMBINED_FIELD_ID, isJobOpen, type JobStatus } from '../model';
 import type { JobDetails, JobStop } from './jobDetails';
 
@@ -22,8 +22,12 @@ export function isStopFlown({ progress }: JobStop): boolean {
   return progress.state === 'finished' || progress.state === 'recordToFinish';
 }
 
-/** The loads for fields still to be flown. A plan keeps a flown field's loads until its record is saved. */
-function getNeededLoads({ job, stops, loadPlan }: JobDetails): PlannedLoad[] {
+/** The groups of fields still to be flown. A plan keeps a flown field's loads until its record is saved. */
+export function getUnflownLoadGroups({
+  job,
+  stops,
+  loadPlan,
+}: JobDetails): LoadGroup[] {
   const fieldIds = stops
     .filter(stop => !isStopFlown(stop))
     .map(stop => stop.field.id);
@@ -31,7 +35,11 @@ function getNeededLoads({ job, stops, loadPlan }: JobDetails): PlannedLoad[] {
     return [];
   }
   const groupIds = new Set([...fieldIds, COMBINED_FIELD_ID]);
-  return loadPlan.loads.filter(load => groupIds.has(load.fieldId));
+  return loadPlan.groups.filter(group => groupIds.has(group.fieldId));
+}
+
+function getNeededLoads(details: JobDetails): PlannedLoad[] {
+  return getUnflownLoadGroups(details).flatMap(group => group.loads);
 }
 
 /** A canceled job counts only with the fields that were flown. */

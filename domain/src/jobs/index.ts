@@ -1,3 +1,4 @@
+export * from './computeDayTotals';
 export * from './dayProgress';
 export * from './describeEntryRestrictions';
 export * from './describeNearbyHazard';

@@ -7,12 +7,7 @@ import {
   buildProduct,
 } from '../../../test/builders';
 import { COMBINED_FIELD_ID, getLoadId, type Job } from '../model';
-import {
-  computeDayTotals,
-  computeLoadPlan,
-  describeLoad,
-  type LoadPlanInput,
-} from '.';
+import { computeLoadPlan, describeLoad, type LoadPlanInput } from '.';
 
 const getSizes = (input: LoadPlanInput) =>
   computeLoadPlan(input).loads.map(load => load.mixSnapshot.amount);
@@ -324,22 +319,4 @@ describe('computeLoadPlan with marked loads', () => {
       ).toEqual(expected);
     },
   );
-
-  it('totals the products across jobs', () => {
-    const plans = [
-      editJob(scenario, { status: 'cancelled' }),
-      markLoads(scenario, [0, 1, 2]),
-      markLoads(scenario, [0]),
-    ].map(computeLoadPlan);
-    const { products, water } = computeDayTotals(plans);
-    expect(
-      [...products, water].map(total => [
-        total.amount.lb?.valueOf(),
-        total.remainingAmount.gal?.valueOf(),
-      ]),
-    ).toEqual([
-      [2730, 100],
-      [2502, 100],
-    ]);
-  });
 });

@@ -142,13 +142,8 @@ export function computeLoadPlan(input: LoadPlanInput): LoadPlan {
       perAcre,
       sumFractions(areas.map(area => area.acres)),
     ),
-    remainingAmounts: scaleMixAmounts(
-      perAcre,
-      sumFractions(areas.map(area => area.remainingAcres)),
-    ),
     groups,
     loads: groups.flatMap(group => group.loads),
-    isCancelled: job.status === 'cancelled',
     problem: typeof sizing === 'string' ? sizing : null,
   };
 }

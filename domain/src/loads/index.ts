@@ -1,4 +1,3 @@
-export * from './computeDayTotals';
 export * from './computeLoadPlan';
 export * from './describeLoad';
 export * from './getUpcomingMixes';

@@ -83,13 +83,9 @@ export interface LoadPlan {
   perAcre: MixAmounts;
   /** The job's mix for all of its fields. */
   amounts: MixAmounts;
-  /** The job's mix for the groups' `remainingAcres`. */
-  remainingAmounts: MixAmounts;
   groups: LoadGroup[];
-  /** The loads of all groups, in order. */
+  /** The loads of all groups, in order. A canceled job lists only its marked loads. */
   loads: PlannedLoad[];
-  /** A canceled job has no remaining acres, so it lists only its marked loads. */
-  isCancelled: boolean;
   /** Why no load can be planned; marked loads are listed regardless. */
   problem: LoadPlanProblem | null;
 }

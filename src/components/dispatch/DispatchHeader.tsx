@@ -1,21 +1,10 @@
-import {
-  computeItemsLengthNm,
-  formatCount,
-  formatDistance,
-  formatNumber,
-} from '@swathline/domain';
+import { formatCount } from '@swathline/domain';
 import { sumBy } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 import { useLostEditsSheet } from '../sync/LostEditsSheet';
 import { useUnsentChanges } from '../sync/useUnsentChanges';
-import {
-  Button,
-  DaySwitcher,
-  NoticeBanner,
-  SegmentedControl,
-  StatTiles,
-} from '../ui';
+import { Button, DaySwitcher, NoticeBanner, SegmentedControl } from '../ui';
 import type { DispatchRoute } from './dispatchRoutes';
 import type { DispatchDay } from './useDispatchDay';
 import type { DispatchSelection } from './useDispatchSelection';
@@ -45,7 +34,6 @@ export function DispatchHeader({ day, selection }: DispatchHeaderProps) {
       />
       <LostEditsBanner />
       {day.routes.length > 1 && <RouteFilter {...day} />}
-      {day.routeJobs.length > 0 && <RouteStats {...day} />}
     </>
   );
 }
@@ -101,37 +89,6 @@ function RouteFilter({ routes, selectedRoute, setRouteId }: DispatchDay) {
         style={styles.segments}
       />
     </ScrollView>
-  );
-}
-
-function RouteStats({ shownRoutes, routeJobs }: DispatchDay) {
-  const routes = shownRoutes.filter(route => route.jobs.length > 0);
-  const unit = routes.every(route => route.distanceUnit === 'mi') ? 'mi' : 'NM';
-  return (
-    <StatTiles
-      stats={[
-        {
-          label: 'Acres',
-          value: formatNumber(sumBy(routeJobs, details => details.acres)),
-          tone: 'primary',
-        },
-        {
-          label: 'Loads',
-          value: formatNumber(
-            sumBy(routeJobs, ({ loadPlan }) => loadPlan.loads.length),
-          ),
-          tone: 'info',
-        },
-        {
-          label: `${routes.length > 1 ? 'Routes' : 'Route'}, ${unit}`,
-          value: formatDistance(
-            sumBy(routes, route => computeItemsLengthNm(route.jobs)),
-            unit,
-          ).replace(` ${unit}`, ''),
-          tone: 'success',
-        },
-      ]}
-    />
   );
 }
 

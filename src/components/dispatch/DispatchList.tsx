@@ -1,4 +1,6 @@
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { CockpitShareButton } from '../cockpit/CockpitShareButton';
+import { DayTotalsButton } from '../loads/DayTotalsButton';
 import { ReorderableList } from '../reorder/ReorderableList';
 import { useUnsentChanges } from '../sync/useUnsentChanges';
 import { EmptyState, ListHeading } from '../ui';
@@ -6,6 +8,7 @@ import { DispatchHeader } from './DispatchHeader';
 import { DispatchJobCard } from './DispatchJobCard';
 import type { DispatchRow } from './dispatchRoutes';
 import { RouteHeading } from './RouteHeading';
+import { RouteStats } from './RouteStats';
 import type { DispatchDay } from './useDispatchDay';
 import type { DispatchSelection } from './useDispatchSelection';
 
@@ -16,6 +19,8 @@ interface DispatchListProps {
 
 export function DispatchList({ day, selection }: DispatchListProps) {
   const { isChecking, checkedJobs, focusedJob } = selection;
+  const hasSentJobs = day.routeJobs.some(({ job }) => job.sentAt !== null);
+  const isWindowShort = useIsWindowShort();
   const { data: changes = [] } = useUnsentChanges();
 
   function renderRow(row: DispatchRow) {
@@ -43,8 +48,19 @@ export function DispatchList({ day, selection }: DispatchListProps) {
     <ReorderableList
       rows={day.rows}
       renderRow={renderRow}
-      header={<DispatchHeader day={day} selection={selection} />}
-      footer={!isChecking && <CockpitShareButton jobs={day.routeJobs} />}
+      header={
+        <>
+          <DispatchHeader day={day} selection={selection} />
+          {!isWindowShort && <RouteStats {...day} />}
+        </>
+      }
+      footer={
+        <>
+          {isWindowShort && <RouteStats {...day} />}
+          {!isChecking && hasSentJobs && <DayTotalsButton date={day.date} />}
+          {!isChecking && <CockpitShareButton jobs={day.routeJobs} />}
+        </>
+      }
       emptyState={
         day.query.data?.isDownloaded ? (
           <EmptyState

@@ -1,6 +1,7 @@
 import {
   computeLoadPlan,
   LOAD_PLAN_PROPERTIES,
+  type Job,
   type LoadPlan,
   type LoadPlanInput,
 } from '@swathline/domain';
@@ -15,7 +16,13 @@ import { createJobFormSchema, type JobForm } from './jobFormSchema';
 export function useLoadPreview(
   { control }: JobForm,
   jobId: string,
-  { fields, products, loads, records }: Omit<LoadPlanInput, 'job'>,
+  {
+    job,
+    fields,
+    products,
+    loads,
+    records,
+  }: Omit<LoadPlanInput, 'job'> & { job?: Job },
 ): LoadPlan | null {
   const locale = useLocale();
   const schema = useMemo(
@@ -24,18 +31,28 @@ export function useLoadPreview(
     [locale],
   );
   const values = useWatch({ control, name: LOAD_PLAN_PROPERTIES });
+  const assigneeHistory = job?.assigneeHistory;
   return useMemo(() => {
     const plan = schema.safeParse(
       zipObject([...LOAD_PLAN_PROPERTIES], [...values]),
     );
     return plan.success
       ? computeLoadPlan({
-          job: { id: jobId, ...plan.data },
+          job: { id: jobId, assigneeHistory, ...plan.data },
           fields,
           products,
           loads,
           records,
         })
       : null;
-  }, [schema, values, jobId, fields, products, loads, records]);
+  }, [
+    schema,
+    values,
+    jobId,
+    assigneeHistory,
+    fields,
+    products,
+    loads,
+    records,
+  ]);
 }

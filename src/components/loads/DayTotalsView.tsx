@@ -22,8 +22,8 @@ import {
 import { ProductAmountRow, TotalAmountRow } from './mixRows';
 
 const SCOPE_OPTIONS = [
-  { value: 'amount', label: 'Whole day' },
   { value: 'remainingAmount', label: 'Still to mix' },
+  { value: 'amount', label: 'Whole day' },
 ] as const;
 
 interface DayTotalsViewProps {
@@ -79,10 +79,8 @@ export function DayTotalsView({ jobs, earlierJobs }: DayTotalsViewProps) {
 function ProductTotals({ jobs }: Pick<DayTotalsViewProps, 'jobs'>) {
   const [leadingUnit] = usePreference('amountUnit');
   const [scope, setScope] =
-    useState<(typeof SCOPE_OPTIONS)[number]['value']>('amount');
-  const { products, water } = computeDayTotals(
-    jobs.map(({ loadPlan }) => loadPlan),
-  );
+    useState<(typeof SCOPE_OPTIONS)[number]['value']>('remainingAmount');
+  const { products, water } = computeDayTotals(jobs);
   const rowProps = { products, leadingUnit };
   return (
     <>
@@ -112,7 +110,13 @@ function ProductTotals({ jobs }: Pick<DayTotalsViewProps, 'jobs'>) {
         value={scope}
         onChange={value => setScope(value)}
       />
-      <SectionCard title="To put on the truck">
+      <SectionCard
+        title={
+          scope === 'amount'
+            ? 'With what is already mixed'
+            : 'To put on the truck'
+        }
+      >
         {products.map(product => (
           <ProductAmountRow
             key={product.line.productId}

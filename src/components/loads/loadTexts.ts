@@ -2,6 +2,7 @@ import {
   describeMixRates,
   formatNumber,
   getRoleVocabulary,
+  getUnflownLoadGroups,
   type JobDetails,
   type LoadStatus,
   type MixRecipe,
@@ -68,6 +69,12 @@ export function listLoadWarnings(
   details: JobDetails,
 ): string[] {
   return compact([
+    load.status === 'planned' &&
+      details.loadPlan.loads.includes(load) &&
+      !getUnflownLoadGroups(details).some(
+        ({ fieldId }) => fieldId === load.fieldId,
+      ) &&
+      'Not needed: nothing is left to spray here.',
     load.mixDiffers && 'Holds a different mix than the job has now.',
     load.exceedsCapacity && `Too big for the ${formatCapacity(details)}.`,
     findLoadGroup(load, details)?.isRemoved &&

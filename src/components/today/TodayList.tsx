@@ -10,6 +10,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CockpitShareButton } from '../cockpit/CockpitShareButton';
 import { JobChangeNotices } from '../job/JobChangeNotices';
+import { DayTotalsButton } from '../loads/DayTotalsButton';
 import { OfflineReadiness } from '../offlineMaps/OfflineReadiness';
 import { PositionSharingSwitch } from '../positions/PositionSharingSwitch';
 import { RecordsToFinish } from '../recordForm/RecordsToFinish';
@@ -84,6 +85,7 @@ function ListHeader({ rows }: Pick<TodayListProps, 'rows'>) {
 
 function ListFooter({ rows }: Pick<TodayListProps, 'rows'>) {
   const isDriver = useCurrentMember().role === 'driver';
+  const [date] = useSelectedDate();
   const navigation = useAppNavigation();
   const { status, ensurePermission } = usePermission('location');
   return (
@@ -94,6 +96,7 @@ function ListFooter({ rows }: Pick<TodayListProps, 'rows'>) {
         label="Route map"
         onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
       />
+      {!isDriver && <DayTotalsButton date={date} />}
       {!isDriver && <CockpitShareButton jobs={rows.map(row => row.details)} />}
       {status !== null && status !== 'granted' && (
         <Button

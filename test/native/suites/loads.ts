@@ -55,9 +55,35 @@ describe('mix and loads', () => {
 
     await pressBack();
     await pressControl('Day totals');
-    await expectTexts('38 gal 86 fl oz');
-    await pressControl('Still to mix', 'radio');
     await expectTexts('25 gal 100 fl oz');
+    await pressControl('Whole day', 'radio');
+    await expectTexts('38 gal 86 fl oz');
+  });
+
+  it("leaves a flown field out of a pilot's day totals, and warns against mixing its load", async () => {
+    await renderSignedInApp({
+      member: { role: 'pilot' },
+      buildRows(memberId) {
+        const { job, fields, products, buildJobTrack } = buildJobScenario({
+          assigneeId: memberId,
+          fieldAcres: [20, 30],
+          products: [buildProduct()],
+        });
+        return {
+          job: [job],
+          field: fields,
+          product: products,
+          track: [buildJobTrack({ createdBy: memberId })],
+        };
+      },
+    });
+    await pressControl('Day totals');
+    await expectTexts('To put on the truck', '30 gal');
+    await pressControl(/Field 1 \+ 1/);
+    await expectTexts(
+      'Not needed: nothing is left to spray here.',
+      'Mark Field 2 load 1 mixed',
+    );
   });
 
   it('shows combined fields as one load, and links a dispatcher to the missing density', async () => {

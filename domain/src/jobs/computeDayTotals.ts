@@ -1,11 +1,14 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 import {
+  scaleMixAmounts,
   sumAmounts,
+  sumFractions,
   type Amount,
   type MixAmounts,
   type ProductAmount,
 } from '../quantities';
-import type { LoadPlan } from './types';
+import { getUnflownLoadGroups } from './dayProgress';
+import type { JobDetails } from './jobDetails';
 
 export interface DayTotal {
   /** For the jobs' whole area. */
@@ -29,16 +32,21 @@ function sumByProductId(mixes: MixAmounts[]): (productId: string) => Amount {
     sumAmounts((productsById[productId] ?? []).map(({ amount }) => amount));
 }
 
-/** What the truck must carry for `plans`. Canceled jobs are left out. */
-export function computeDayTotals(plans: readonly LoadPlan[]): DayTotals {
-  const activePlans = plans.filter(plan => !plan.isCancelled);
-  const mixes = activePlans.map(plan => plan.amounts);
-  const remainingMixes = activePlans.map(plan => plan.remainingAmounts);
+/** What the truck must carry for `jobs`. Canceled jobs are left out. */
+export function computeDayTotals(jobs: readonly JobDetails[]): DayTotals {
+  const activeJobs = jobs.filter(({ job }) => job.status !== 'cancelled');
+  const mixes = activeJobs.map(({ loadPlan }) => loadPlan.amounts);
+  const remainingMixes = activeJobs.flatMap(details => {
+    const acres = sumFractions(
+      getUnflownLoadGroups(details).map(group => group.remainingAcres),
+    );
+    return acres.gt(0) ? scaleMixAmounts(details.loadPlan.perAcre, acres) : [];
+  });
   const getAmount = sumByProductId(mixes);
   const getRemainingAmount = sumByProductId(remainingMixes);
   return {
     products: uniqBy(
-      activePlans.flatMap(plan => plan.recipe.lines),
+      activeJobs.flatMap(({ loadPlan }) => loadPlan.recipe.lines),
       line => line.productId,
     ).map(line => ({
       line,
