@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { positiveQuantitySchema } from '../model';
 import {
   createTypedNumberSchema,
+  describeTypedNumber,
   formatTypedNumber,
   parseTypedNumber,
 } from './typedNumber';
@@ -117,5 +118,18 @@ describe('createTypedNumberSchema', () => {
         ' ',
       ),
     ).toBeNull();
+  });
+});
+
+describe('describeTypedNumber', () => {
+  it.each([
+    ['de-DE', '1,200', 'Read as 1,2 lb, not 1200'],
+    ['de-DE', '2.5', 'Read as 2,5 lb'],
+    ['de-DE', '0,125', undefined],
+    ['en-US', '1,200', 'Read as 1200 lb'],
+    ['en-US', '1 1/2', 'Read as 1.5 lb'],
+    ['en-US', '1.200', undefined],
+  ])('echoes locale=%s, text=%s as %s', (locale, text, expected) => {
+    expect(describeTypedNumber(text, locale, 'lb')).toBe(expected);
   });
 });

@@ -8,6 +8,7 @@ export type TypedNumberResult =
 
 const MAX_TEXT_LENGTH = 40;
 const FRACTION = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(\d+)$/;
+const SINGLE_SEPARATOR = /^-?\d*([.,]\d*)?$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([ ',.])\d{3}(?:\1\d{3})*$/;
 
 const usesDecimalComma = memoize((locale: string) =>
@@ -125,6 +126,28 @@ export function formatTypedNumber(
   const maxDecimals = getSignificantDecimals(value, 0) + 14;
   const text = formatNumber(exactValue, maxDecimals, 0).replaceAll(',', '');
   return usesDecimalComma(locale) ? text.replace('.', ',') : text;
+}
+
+/** Echoes the value of `text`, unless that is plain digits around the locale's decimal mark and has one reading. */
+export function describeTypedNumber(
+  text: string,
+  locale: string,
+  unit = '',
+): string | undefined {
+  const result = parseTypedNumber(text, locale);
+  if (!result.isValid) {
+    return undefined;
+  }
+  const valueText = formatTypedNumber(result.value, locale);
+  const description = `Read as ${valueText} ${unit}`.trim();
+  // Screens and labels print 1200 as "1,200", which a decimal-comma locale reads as 1.2.
+  const usResult = parseTypedNumber(text, 'en-US');
+  if (usResult.isValid && usResult.value !== result.value) {
+    return `${description}, not ${formatTypedNumber(usResult.value, locale)}`;
+  }
+  return SINGLE_SEPARATOR.test(text) && text.startsWith(valueText)
+    ? undefined
+    : description;
 }
 
 /** A form input's schema: reads typed text, then applies `valueSchema`. Blank text is null. */

@@ -1,4 +1,5 @@
-import { formatTypedNumber, parseTypedNumber } from '@swathline/domain';
+import { describeTypedNumber } from '@swathline/domain';
+import { compact } from 'es-toolkit';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useLocale } from '../../../hooks/useLocale';
@@ -7,19 +8,6 @@ import { FormTextInput, type FormTextInputProps } from './FormTextInput';
 // The iOS number pads have no minus key.
 const SIGNED_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-const SINGLE_SEPARATOR = /^-?\d*([.,]\d*)?$/;
-
-/** Echoes the value unless the text is plain digits around the locale's own decimal mark. */
-function describeReading(text: string, locale: string, unit = '') {
-  const result = parseTypedNumber(text, locale);
-  if (!result.isValid) {
-    return undefined;
-  }
-  const valueText = formatTypedNumber(result.value, locale);
-  const isPlain = SINGLE_SEPARATOR.test(text) && text.startsWith(valueText);
-  return isPlain ? undefined : `Read as ${valueText} ${unit}`.trim();
-}
 
 /** The form holds the typed text: pre-fill it with `formatTypedNumber` and read it with `createTypedNumberSchema`. */
 export function FormNumberInput<Values extends FieldValues, Output>({
@@ -42,7 +30,11 @@ export function FormNumberInput<Values extends FieldValues, Output>({
       returnKeyType="done"
       autoCorrect={false}
       {...inputProps}
-      hint={describeReading(text, useLocale(), unit) ?? hint}
+      hint={
+        compact([describeTypedNumber(text, useLocale(), unit), hint]).join(
+          '\n',
+        ) || undefined
+      }
     />
   );
 }
