@@ -189,6 +189,27 @@ describe('findDayJobs', () => {
     });
   });
 
+  it('numbers sent jobs without the drafts ahead of them, and continues with trailing drafts', async () => {
+    const job = (
+      ['draft', 'sent', 'draft', 'sent', 'draft', 'draft'] as const
+    ).map((status, index) =>
+      buildNamedJob(status, { status, sequence: index + 1 }),
+    );
+    const { jobs } = await findDayJobs(
+      await openDatabaseWithRows({ ...rows, job }),
+      TODAY,
+    );
+
+    expect(jobs.map(({ stops }) => stops[0]?.stopNumber)).toEqual([
+      undefined,
+      1,
+      undefined,
+      2,
+      3,
+      4,
+    ]);
+  });
+
   it('lists all sent jobs by assignee for a driver, and drafts too without a member', async () => {
     const database = await openDatabaseWithRows(rows);
     const driverDay = await findDayJobs(database, {

@@ -45,6 +45,7 @@ interface DayJobsFilter {
   member?: Pick<Member, 'id' | 'role'>;
 }
 
+/** A draft ahead of a sent job gets no number, so that dispatchers and the crew number sent jobs alike. */
 async function findFirstStopNumbers(
   executor: SqlExecutor,
   jobs: readonly Job[],
@@ -54,7 +55,12 @@ async function findFirstStopNumbers(
        PARTITION BY date, assignee_id ORDER BY sequence, id
        ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
      ) AS stopNumber
-     FROM jobs WHERE date ${IN_JSON_ARRAY} AND status <> 'cancelled' AND NOT deleted`,
+     FROM (
+       SELECT id, data, date, assignee_id, sequence, status, max(status <> 'draft') OVER (
+         PARTITION BY date, assignee_id ORDER BY sequence DESC, id DESC
+       ) AS precedes_sent_job
+       FROM jobs WHERE date ${IN_JSON_ARRAY} AND status <> 'cancelled' AND NOT deleted
+     ) WHERE status <> 'draft' OR NOT precedes_sent_job`,
     [JSON.stringify(uniq(jobs.map(job => job.date)))],
   );
   return new Map(rows.map(row => [row.id, row.stopNumber]));

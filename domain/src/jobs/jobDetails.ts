@@ -15,7 +15,7 @@ import { getFieldProgress, type FieldProgress } from '../records';
 /** One field of one job. */
 export interface JobStop {
   field: Field;
-  /** One-based position among the fields of the assignee's jobs of that date; undefined on a canceled job. */
+  /** One-based position in the assignee's route; undefined on a canceled job and on a draft ahead of a sent job. */
   stopNumber: number | undefined;
   progress: FieldProgress;
   /** Without wind, so none is marked downwind. */

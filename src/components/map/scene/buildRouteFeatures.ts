@@ -17,7 +17,7 @@ import {
 export interface MapStop {
   /** Unique on the map; a press reports `{kind: 'stop', id}`. */
   id: string;
-  /** undefined for a stop outside the day's order, which gets an icon instead. */
+  /** undefined for an earlier day's stop or an unnumbered draft (`tone` neutral), which gets an icon instead. */
   stopNumber: number | undefined;
   caption?: string;
   field: Pick<Field, 'id' | 'name' | 'boundary' | 'centroid'>;
@@ -35,7 +35,9 @@ function createStopMarker(stop: MapStop, isSelected: boolean): FeatureMarker {
       shape: 'badge',
       tone: isCompleted ? 'success' : tone,
       diameterPx: 30,
-      ...(stopNumber ? { text: String(stopNumber) } : { icon: 'history' }),
+      ...(stopNumber
+        ? { text: String(stopNumber) }
+        : { icon: tone === 'neutral' ? 'pencil' : 'history' }),
       caption: stop.caption,
       isSelected,
     },
