@@ -9,6 +9,7 @@ import {
   findAcknowledgedJobs,
   findJobChangeNotices,
 } from '../repositories/jobNoticeRepository';
+import { cancelJobs } from '../usecases/cancelJobs';
 import { dismissJobNotices } from '../usecases/dismissJobNotices';
 import { markJobSeen } from '../usecases/markJobSeen';
 
@@ -152,5 +153,18 @@ describe('job change notices', () => {
     await editJob(lead, jobId, { sequence: 3 });
 
     expect(await syncAndReadTexts(lead)).toEqual([RATE_CHANGE_TEXT]);
+  });
+
+  it("reports a crew lead's cancellation of their own job only to the driver", async () => {
+    const { driver, addSignedInDevice } = await startCrewWithDriver();
+    const lead = await addSignedInDevice({ role: 'pilot', canDispatch: true });
+    const { jobId } = await sendTestJob(lead.member, lead.account.memberId);
+    await syncDevice(lead);
+    await syncDevice(driver);
+
+    await cancelJobs(lead.member, [jobId]);
+
+    expect(await syncAndReadTexts(lead)).toEqual([]);
+    expect(await syncAndReadTexts(driver)).toEqual(['This job was canceled']);
   });
 });

@@ -1,12 +1,12 @@
 import type { PushMessage } from '../api';
-import type { Job } from '../model';
+import { isJobSeen, type Job } from '../model';
 
 export interface JobNotice {
   memberId: string;
   kind: PushMessage['kind'];
 }
 
-/** The push messages that the transition from `previous` to `next` causes. */
+/** The push messages that the transition from `previous` to `next` causes. An assignee's own change causes none. */
 export function getJobNotices(
   previous: Job | undefined,
   next: Job,
@@ -20,18 +20,20 @@ export function getJobNotices(
   const previousAssigneeId =
     previous && previous.sentAt !== null ? previous.assigneeId : null;
   if (previousAssigneeId === next.assigneeId) {
-    return [
-      {
-        memberId: next.assigneeId,
-        kind: next.cancelledAt === null ? 'jobChanged' : 'jobCancelled',
-      },
-    ];
+    return isJobSeen(next)
+      ? []
+      : [
+          {
+            memberId: next.assigneeId,
+            kind: next.cancelledAt === null ? 'jobChanged' : 'jobCancelled',
+          },
+        ];
   }
   const notices: JobNotice[] = [];
   if (previousAssigneeId !== null) {
     notices.push({ memberId: previousAssigneeId, kind: 'jobCancelled' });
   }
-  if (next.cancelledAt === null) {
+  if (next.cancelledAt === null && !isJobSeen(next)) {
     notices.push({ memberId: next.assigneeId, kind: 'jobSent' });
   }
   return notices;

@@ -220,6 +220,18 @@ describe('job notices', () => {
     ).toEqual(expected);
   });
 
+  it.each([{ crop: 'Beans' }, { status: 'cancelled' }] as const)(
+    "do not follow from the assignee's own change %j",
+    async payload => {
+      const { editJob, getJob } = createFixture();
+      const previous = getJob();
+      expect(await editJob({ ...pilot, canDispatch: true }, payload)).toBe(
+        'applied',
+      );
+      expect(getJobNotices(previous, getJob())).toEqual([]);
+    },
+  );
+
   it("count as seen only through the current assignee's receipt of the latest one", async () => {
     const { editJob, getJob } = createFixture();
     await editJob(pilot, { seenNoticeVersion: 99 });
