@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@swathline/domain';
 import { sortBy } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
-import { buildBoundary, TEST_CENTER } from '../builders';
+import { buildBoundary, buildRecordContent, TEST_CENTER } from '../builders';
 import { expect, test, type TestOperation } from './support';
 import { getJobCard, openDispatch, pressButton } from './support/dispatchSteps';
 
@@ -111,6 +111,48 @@ test('an earlier job is repeated and sent in at most 5 taps, and reaches a pilot
       mix: job.mix,
     },
   ]);
+});
+
+test('a month-old job is repeated from its field in at most 5 taps, and its editor plans only the unrecorded acres', async ({
+  operation,
+  openDevice,
+}) => {
+  const pilot = await operation.addMember('pilot');
+  const { job } = await operation.seedJob(pilot, {
+    date: addCalendarDays(operation.today, -30),
+    products: [{}],
+  });
+  await pilot.api.upsertRow('record', {
+    ...buildRecordContent({ acresApplied: 120, isPartial: true }),
+    jobId: job.id,
+    fieldId: job.fieldIds[0]!,
+  });
+  const office = await openDevice(await operation.getDispatcher());
+  const { page } = office;
+
+  const tapCount = await office.countTaps(async () => {
+    await page.getByRole('tab', { name: 'Fields' }).click();
+    await pressButton(page, /^Home Quarter/);
+    await pressButton(page, 'Repeat last job: Azoxy 2SC');
+    await page.getByRole('radio', { name: 'Tomorrow' }).click();
+    await pressButton(page, 'Send');
+  });
+
+  expect(tapCount).toBeLessThanOrEqual(5);
+  await expect
+    .poll(() => listJobs(operation))
+    .toMatchObject([
+      { id: job.id },
+      {
+        status: 'sent',
+        date: addCalendarDays(operation.today, 1),
+        mix: job.mix,
+      },
+    ]);
+  await getJobCard(page, 'Home Quarter').first().click();
+  await pressButton(page, 'Edit');
+  // 30 ac at 3 gal/ac.
+  await expect(page.getByText('1 × 90.0 gal')).toBeVisible();
 });
 
 test('a dispatcher assigns, orders, shares, sends, moves and cancels many jobs', async ({

@@ -4,9 +4,11 @@ import {
   formatDegreesMinutes,
   formatNumber,
   getCalendarDate,
+  isDispatcher,
   type Field,
 } from '@swathline/domain';
 import type { ReactNode } from 'react';
+import { useCurrentMember } from '../../context/SessionContext';
 import { useToday } from '../../hooks/useClock';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { findRecordsOfField } from '../../repositories/fieldRepository';
@@ -14,6 +16,7 @@ import { Briefing } from '../briefing/Briefing';
 import { QueryView, SectionCard, SectionRow, StatTiles } from '../ui';
 import { FieldHistory } from './FieldHistory';
 import { FieldJobs } from './FieldJobs';
+import { RepeatJobButton } from './RepeatJobButton';
 
 interface FieldFactsProps {
   field: Field;
@@ -30,15 +33,19 @@ export function FieldFacts({ field, map }: FieldFactsProps) {
   });
   const validRecords =
     recordsQuery.data?.filter(record => !record.voiding) ?? [];
+  const [lastRecord] = validRecords;
+  const canRepeat = isDispatcher(useCurrentMember()) && !field.deleted;
 
   function formatLastApplication(): string {
-    const [record] = validRecords;
-    if (!record) {
+    if (!lastRecord) {
       return '—';
     }
-    const year = getCalendarDate(record.startAt, record.timezone).slice(0, 4);
+    const year = getCalendarDate(lastRecord.startAt, lastRecord.timezone).slice(
+      0,
+      4,
+    );
     return year === currentYear
-      ? formatDate(record.startAt, record.timezone, 'short')
+      ? formatDate(lastRecord.startAt, lastRecord.timezone, 'short')
       : year;
   }
 
@@ -53,6 +60,7 @@ export function FieldFacts({ field, map }: FieldFactsProps) {
       />
       {map}
       <Briefing fields={[field]} />
+      {canRepeat && lastRecord && <RepeatJobButton jobId={lastRecord.jobId} />}
       <SectionCard title="Center of the field">
         <SectionRow
           icon="map-marker-outline"

@@ -68,6 +68,32 @@ describe('fields', () => {
     await expectTexts('40.00 ac · Peña Brothers');
   });
 
+  it('offers a review of an edit that lost to another dispatcher, and discards it', async () => {
+    const { server, device } = await renderFieldsTab('dispatcher');
+    await pressControl(/Field 1/);
+    await pressControl('Edit');
+    await enterText('Field name', 'North 160');
+    server.putRows({
+      field: [{ ...field, name: 'South 80', version: field.version + 1 }],
+    });
+    await device.syncNow();
+    await expectTexts('South 80');
+
+    await pressControl('Save field');
+    await pressControl('Review');
+    await expectTexts('Yours: North 160', 'Now: South 80');
+    await pressControl('Discard');
+    await expectTexts('Discard this change?');
+    await pressControl('Discard');
+    await expectTexts('Up to date');
+    expect(
+      server
+        .listRows('field')
+        .map(row => row.name)
+        .sort(),
+    ).toEqual(['South 80', 'Spare 40']);
+  });
+
   it('saves a drawn field only with a name and 3 corners', async () => {
     await renderFieldsTab('driver');
     await pressControl('New field');
