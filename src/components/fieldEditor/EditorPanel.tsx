@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { createThemedStyles, SPACING } from '../../theme';
 import type { HazardEdit } from '../../usecases/saveField';
 import { HAZARD_ICONS } from '../map';
 import {
+  Column,
   EqualColumns,
   FormTextInput,
   ScreenFooter,
@@ -23,7 +24,8 @@ const MIN_HEIGHT_FOR_STACKED_INPUTS_PX = 780;
 interface EditorPanelProps {
   form: FieldForm;
   editor: FieldEditor;
-  footer: ReactNode;
+  /** Without it, the inputs take the footer's position. */
+  footer: ReactElement | false;
 }
 
 function describeHazardChange({
@@ -96,9 +98,15 @@ export function EditorPanel({ form, editor, footer }: EditorPanelProps) {
           </SectionCard>
         </ScreenScrollView>
       ) : (
-        inputs && <View style={styles.inputs}>{inputs}</View>
+        footer && inputs && <View style={styles.inputs}>{inputs}</View>
       )}
-      <ScreenFooter>{footer}</ScreenFooter>
+      <ScreenFooter>
+        {footer || (
+          <Column isFlexible gap="none">
+            {inputs}
+          </Column>
+        )}
+      </ScreenFooter>
     </View>
   );
 }

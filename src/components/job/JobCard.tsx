@@ -1,7 +1,6 @@
 import {
   formatAcres,
   formatCalendarDate,
-  formatCount,
   formatProductSummary,
   type JobDetails,
 } from '@swathline/domain';
@@ -9,11 +8,11 @@ import { compact } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import {
   FieldThumbnail,
-  IconLabel,
   JOB_STATUS_TONES,
   JobStatusPill,
   ListCard,
 } from '../ui';
+import { HazardCountLabel } from './HazardCountLabel';
 
 interface JobCardProps extends Omit<
   ComponentProps<typeof ListCard>,
@@ -62,15 +61,7 @@ export function JobCard({
       }
       meta={
         <>
-          {hazards.length > 0 && (
-            <IconLabel
-              icon="alert"
-              color="danger"
-              variant="captionStrong"
-              label={String(hazards.length)}
-              accessibilityLabel={formatCount(hazards.length, 'hazard')}
-            />
-          )}
+          <HazardCountLabel count={hazards.length} />
           {meta}
         </>
       }

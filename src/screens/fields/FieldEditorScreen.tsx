@@ -21,6 +21,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { usePermission } from '../../hooks/usePermission';
 import { useRow } from '../../hooks/useRow';
 import type { MemberScreenProps } from '../../navigation/useAppNavigation';
@@ -51,6 +52,8 @@ function FieldEditorForm({ field, params }: FieldEditorFormProps) {
     params,
   );
   const isTablet = useIsTablet();
+  const isSaveInTitleBar =
+    useIsWindowShort() && !isTablet && editor.canEditField;
   const { ensurePermission } = usePermission('location');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [destinations, setDestinations] = useState<Destination[]>([]);
@@ -84,6 +87,15 @@ function FieldEditorForm({ field, params }: FieldEditorFormProps) {
             disabled={!editor.canUndo}
             onPress={editor.undoChange}
           />
+          {isSaveInTitleBar && (
+            <IconButton
+              variant="filled"
+              icon="check"
+              label="Save field"
+              disabled={isSaving}
+              onPress={submitForm}
+            />
+          )}
         </>
       }
     >
@@ -99,11 +111,13 @@ function FieldEditorForm({ field, params }: FieldEditorFormProps) {
           form={form}
           editor={editor}
           footer={
-            <FooterButton
-              label={editor.canEditField ? 'Save field' : 'Save hazards'}
-              isLoading={isSaving}
-              onPress={submitForm}
-            />
+            !isSaveInTitleBar && (
+              <FooterButton
+                label={editor.canEditField ? 'Save field' : 'Save hazards'}
+                isLoading={isSaving}
+                onPress={submitForm}
+              />
+            )
           }
         />
       </View>

@@ -115,13 +115,11 @@ function describeCorner({ ringIndex, pointIndex }: CornerIndex): string {
 }
 
 function createCornerMarker(
-  corner: Corner,
-  selectedCorner?: CornerIndex | null,
+  corner: CornerIndex,
+  point: LonLat,
+  isSelected = false,
 ): FeatureMarker {
-  const { ringIndex, pointIndex, point } = corner;
-  const isSelected =
-    selectedCorner?.ringIndex === ringIndex &&
-    selectedCorner.pointIndex === pointIndex;
+  const { ringIndex, pointIndex } = corner;
   return {
     ...createMarker(
       { kind: 'corner', ringIndex, pointIndex },
@@ -167,10 +165,23 @@ function createEditorMarkers(shape: EditorShape): FeatureMarker[] {
       ),
     );
   }
-  return [
-    ...markers,
-    ...corners.map(corner => createCornerMarker(corner, selectedCorner)),
-  ];
+  markers.push(
+    ...corners
+      .filter(
+        ({ ringIndex, pointIndex }) =>
+          ringIndex !== selectedCorner?.ringIndex ||
+          pointIndex !== selectedCorner.pointIndex,
+      )
+      .map(corner => createCornerMarker(corner, corner.point)),
+  );
+  // The selected corner is exempt from thinning, and drawn on top.
+  const selectedPoint =
+    selectedCorner &&
+    shape.rings[selectedCorner.ringIndex]?.[selectedCorner.pointIndex];
+  if (selectedPoint) {
+    markers.push(createCornerMarker(selectedCorner, selectedPoint, true));
+  }
+  return markers;
 }
 
 /** The outline being drawn, with a draggable handle on each corner and a pressable one between corners. */

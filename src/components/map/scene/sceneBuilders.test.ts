@@ -130,4 +130,11 @@ test('the editor draws two corners as a line, and thins the handles of a dense r
   // At zoom 14 the circumference is 732 px, and handles are 28 px apart.
   expect(countHandles(14)).toBe(27);
   expect(countHandles(18)).toBeLessThanOrEqual(80);
+
+  const selectedCorner = { ringIndex: 0, pointIndex: 6 };
+  expect(
+    listLabels(
+      buildEditorFeatures({ rings: [circle], viewport, selectedCorner }),
+    ),
+  ).toContain('Corner 7');
 });

@@ -1,9 +1,11 @@
+import { sumBy } from 'es-toolkit';
 import { useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   RADIUS,
   SIZES,
   SPACING,
+  TYPOGRAPHY,
   useTheme,
   type Tone,
 } from '../../../theme';
@@ -18,17 +20,34 @@ export interface Stat {
 
 const DEFAULT_TONES: readonly Tone[] = ['primary', 'info', 'success'];
 const TILE_PADDING = 10;
-const COMPACT_CHARACTER_WIDTH = 10.5;
+const TILE_INSET = TILE_PADDING + SPACING.xs + 2;
+const MAX_REGULAR_WIDTH_EM = 3.5;
 
+/** An upper estimate for bold tabular text. */
+function estimateWidthEm(text: string): number {
+  return sumBy([...text], character => {
+    if (/[ .,:]/.test(character)) {
+      return 0.3;
+    }
+    return /[\da-z]/.test(character) ? 0.58 : 0.9;
+  });
+}
+
+/** Tiles move to a further line before a value is cut short. */
 export function StatTiles({ stats }: { stats: readonly Stat[] }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const maxValueLength = Math.max(...stats.map(stat => stat.value.length));
-  const isCompact = useWindowDimensions().width < 375 || maxValueLength > 6;
-  const minColumnWidth =
-    Math.max(maxValueLength, 6) * COMPACT_CHARACTER_WIDTH + 2 * TILE_PADDING;
+  const widthEm = Math.max(
+    3,
+    ...stats.map(stat => estimateWidthEm(stat.value)),
+  );
+  const isCompact =
+    useWindowDimensions().width < 375 || widthEm > MAX_REGULAR_WIDTH_EM;
+  const variant = isCompact ? 'heading' : 'title';
   return (
-    <EqualColumns minColumnWidth={minColumnWidth - SPACING.xs}>
+    <EqualColumns
+      minColumnWidth={widthEm * TYPOGRAPHY[variant].fontSize + TILE_INSET}
+    >
       {stats.map(({ value, label, tone }, index) => (
         <View
           key={label}
@@ -42,11 +61,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }) {
             },
           ]}
         >
-          <AppText
-            variant={isCompact ? 'heading' : 'title'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <AppText variant={variant} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
           <AppText variant="caption" color="muted">
