@@ -44,7 +44,7 @@ async function startDevEnvironment(): Promise<void> {
     }),
   );
 
-  // Seeding runs while Vite bundles the app.
+  console.log('Seeding the demo operation and bundling the app…');
   const environmentPromise = seedDemoOperation(server, DEMO_PASSWORD);
   const harnessConfig = mergeConfig(createViteConfig('development'), {
     plugins: [

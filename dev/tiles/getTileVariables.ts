@@ -7,7 +7,9 @@ export function getTileVariables(harnessUrl: string): Record<string, string> {
   return {
     TILE_SOURCE_SATELLITE: `${harnessUrl}${TILES_PATH}/satellite/{z}/{x}/{y}`,
     TILE_SOURCE_SECTIONAL: `${harnessUrl}${TILES_PATH}/sectional/{z}/{x}/{y}`,
-    TILE_ZOOM_RANGE_SECTIONAL: '0-12',
+    // Lower zooms would add a third to each device's download and show nothing of the demo landscape.
+    TILE_ZOOM_RANGE_SATELLITE: '7-16',
+    TILE_ZOOM_RANGE_SECTIONAL: '7-12',
     TILE_ATTRIBUTION_SATELLITE: ATTRIBUTION,
     TILE_ATTRIBUTION_SECTIONAL: ATTRIBUTION,
   };

@@ -39,6 +39,7 @@ export function renderAuthMail(
 <p>${escapeHtml(greeting)}</p>
 <p>${escapeHtml(introduction)}</p>
 <p style="margin:24px 0"><a href="${escapeHtml(link)}" style="display:inline-block;padding:14px 24px;border-radius:12px;background:#1D4ED8;color:#FFFFFF;font-weight:600;text-decoration:none">${action}</a></p>
+<p style="font-size:14px;color:#526077;word-break:break-all">Or paste this link into the app:<br>${escapeHtml(link)}</p>
 <p style="font-size:14px;color:#526077">${footnote}</p>
 </div>`,
   };

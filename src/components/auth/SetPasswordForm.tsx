@@ -38,7 +38,7 @@ export function SetPasswordForm({
           control={control}
           name="token"
           label={linkLabel}
-          hint="Copy the link or code from the e-mail and paste it here."
+          hint="Copy the link from the e-mail and paste it here."
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="next"
