@@ -61,6 +61,7 @@ async function startDevEnvironment(): Promise<void> {
       port: harnessPort,
       strictPort: true,
       proxy: createProxyOptions(server.url),
+      watch: { exclude: /node_modules/ },
     },
   });
   const [{ logins }, harness] = await Promise.all([
