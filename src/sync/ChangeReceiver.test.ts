@@ -101,4 +101,9 @@ test('opens a new socket each minute after a disconnect by the server and a refu
   }
   expect(states).toEqual([...Array(11).fill(false), true]);
   expect(connectSocket).toHaveBeenCalledTimes(3);
+
+  connectSocket.mock.lastCall?.[1].connectionChanged(false);
+  await pilot.waitUntilIdle();
+  await pilot.advanceTime(60_000);
+  expect(pilot.syncStatus.isSocketConnected).toBe(true);
 });
