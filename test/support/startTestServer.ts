@@ -44,6 +44,8 @@ export interface TestServer extends RunningServer {
 interface TestServerOptions {
   environment?: Environment;
   logger?: Logger;
+  /** Replaces the empty database; `close` drops it. */
+  existingDatabase?: TemporaryDatabase;
 }
 
 const generateRandomText = () => randomBytes(9).toString('hex');
@@ -74,8 +76,9 @@ export async function createTestMember(
 export async function startTestServer({
   environment,
   logger,
+  existingDatabase,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const database = await createTemporaryDatabase();
+  const database = existingDatabase ?? (await createTemporaryDatabase());
   const mail = await startMailCapture();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'swathline-media-'));
   const instances: RunningServer[] = [];
