@@ -3,6 +3,12 @@ import type { TileSource } from './types';
 const REQUEST_TIMEOUT_MS = 15_000;
 const MISSING_TILE_STATUSES = [204, 404];
 
+/** fetch rejects any other URL, with a message that quotes it. */
+function isFetchableUrl(text: string): boolean {
+  const url = URL.parse(text);
+  return url !== null && !url.username && !url.password;
+}
+
 /** Errors never contain `urlTemplate`, which can hold the operator's API key. */
 export function createXyzSource(
   urlTemplate: string,
@@ -14,6 +20,11 @@ export function createXyzSource(
   if (!hasPlaceholders || /\{(?!(z|x|-?y)\})/.test(urlTemplate)) {
     throw new Error(
       'the address must contain {z}, {x} and {y} or {-y}, and no other placeholder',
+    );
+  }
+  if (!isFetchableUrl(urlTemplate)) {
+    throw new Error(
+      'the address must be a valid URL without a user name or password',
     );
   }
   return {

@@ -162,6 +162,15 @@ describe('XYZ address', () => {
       'no other placeholder',
     );
   });
+
+  test.each([
+    'http://user:SECRET@127.0.0.1/{z}/{x}/{y}',
+    'http://127.0.0.1:port/{z}/{x}/{y}?key=SECRET',
+  ])('%s is refused when opened, without its secret', async address => {
+    await expect(openLayer(address)).rejects.toThrow(
+      /^TILE_SOURCE_\w+ cannot be opened: the address must be a valid URL without a user name or password$/,
+    );
+  });
 });
 
 test('readTileSettings has no default source, and names a malformed variable', () => {
