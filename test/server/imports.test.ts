@@ -174,7 +174,7 @@ test('an as-applied log revises its record once, keeps its original, and is refu
       `/records/${record.entityId}/as-applied`,
       content,
       'log',
-      { fileName: 'Peña 1.csv' },
+      { fileName: '../Peña 1.csv' },
     );
 
   expect((await uploadLog('lat,lon\n40,-98.5\n')).json).toEqual({
@@ -188,7 +188,7 @@ test('an as-applied log revises its record once, keeps its original, and is refu
     track: [
       {
         source: 'import',
-        fileName: 'Peña 1.csv',
+        fileName: '../Peña 1.csv',
         pointCount: 2,
         swathWidthFt: 66,
       },
@@ -203,9 +203,11 @@ test('an as-applied log revises its record once, keeps its original, and is refu
     { lat: 40.5, spraying: true },
     { lat: 40.501, spraying: false },
   ]);
-  expect(
-    `${(await pilot.api.get(`/tracks/${trackId}/original`)).content}`,
-  ).toBe(LOG_FILE);
+  const original = await pilot.api.get(`/tracks/${trackId}/original`);
+  expect(`${original.content}`).toBe(LOG_FILE);
+  expect(original.headers.get('content-disposition')).toMatch(
+    /^attachment; filename="Pe.{1,2}a 1\.csv"/,
+  );
 
   const repetition = await runImportCommand(
     'import-track',

@@ -1,3 +1,4 @@
+import { win32 } from 'node:path';
 import multipart from '@fastify/multipart';
 import {
   assertImportFileSize,
@@ -160,10 +161,9 @@ export const importRoutes: RoutePlugin = async (app, options) => {
         params.id,
       );
       if (content) {
-        reply.header(
-          'content-disposition',
-          createContentDisposition(track?.fileName),
-        );
+        // The uploader chose the name; win32 strips directories at both separators.
+        const fileName = win32.basename(track?.fileName ?? '');
+        reply.header('content-disposition', createContentDisposition(fileName));
       }
       return sendFile(
         reply,
