@@ -1,5 +1,5 @@
 import { buildBoundary, buildFieldInput } from '../builders';
-import { expect, test } from './support';
+import { expect, pressButton, test } from './support';
 import {
   expectLayerDrawn,
   findBoundaryRings,
@@ -56,20 +56,18 @@ test('an area shows its size first, resumes after a kill, draws offline and can 
   await pilot.api.upsertRow('field', buildFieldInput());
   const device = await openDevice(pilot);
   const { page } = device;
-  const tapButton = (name: string) =>
-    page.getByRole('button', { name, exact: true }).click();
   async function openOfflineMaps() {
     await page.getByRole('tab', { name: 'Settings' }).click();
     await page.getByRole('button', { name: 'Offline maps' }).click();
   }
 
   await openOfflineMaps();
-  await tapButton('Download an area');
+  await pressButton(page, 'Download an area');
   await expect(page.getByText(/^About [\d.]+ MB$/)).toBeVisible();
   await device.updateSettings({ isAirplaneMode: true });
-  await tapButton('Download this area');
+  await pressButton(page, 'Download this area');
   await page.getByLabel('Area name').fill('Home county');
-  await tapButton('Start download');
+  await pressButton(page, 'Start download');
   await expect(
     page.getByRole('progressbar', { name: 'Home county download' }),
   ).toBeVisible();
@@ -83,13 +81,13 @@ test('an area shows its size first, resumes after a kill, draws offline and can 
   });
 
   await device.updateSettings({ isAirplaneMode: true });
-  await tapButton('Back');
+  await pressButton(page, 'Back');
   await openMapTab(page);
   await page.getByRole('radio', { name: 'Sectional' }).click();
   await expectLayerDrawn(page, 'sectional');
 
   await openOfflineMaps();
-  await tapButton('Delete Home county');
-  await tapButton('Delete');
+  await pressButton(page, 'Delete Home county');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('No saved areas')).toBeVisible();
 });

@@ -14,10 +14,13 @@ import {
   buildPassTrackFile,
   extractPageTexts,
 } from '../support/reportSamples';
-import { expect, test, type CrewMember, type TestOperation } from './support';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import {
+  expect,
+  pressButton,
+  test,
+  type CrewMember,
+  type TestOperation,
+} from './support';
 
 async function readSharedFile(page: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([

@@ -1,5 +1,5 @@
 import { buildBoundary } from '../builders';
-import { expect, test } from './support';
+import { expect, pressButton, test } from './support';
 import { expectLayerDrawn, openMapTab, selectStop } from './support/mapSteps';
 
 const JOB = {
@@ -17,8 +17,6 @@ test('hand-off takes 1 tap from a job, a stop or the route once an app is prefer
   await operation.seedJob(pilot, JOB);
   const device = await openDevice(pilot, { position: [-98.5, 40.7] });
   const { page } = device;
-  const tapButton = (name: string) =>
-    page.getByRole('button', { name, exact: true }).click();
   async function expectForeFlightRoute(route: string) {
     await expect
       .poll(() => device.getState())
@@ -29,15 +27,15 @@ test('hand-off takes 1 tap from a job, a stop or the route once an app is prefer
 
   await openMapTab(page);
   await selectStop(page, 1, 'North 160');
-  await tapButton('Hand off');
+  await pressButton(page, 'Hand off');
   await page.getByRole('button', { name: 'ForeFlight' }).click();
   await expectForeFlightRoute('40.800000/-98.500000');
 
   await selectStop(page, 2, 'Creek 80');
-  expect(await device.countTaps(() => tapButton('Hand off'))).toBe(1);
+  expect(await device.countTaps(() => pressButton(page, 'Hand off'))).toBe(1);
   await expectForeFlightRoute('40.810000/-98.480000');
 
-  await tapButton('Other apps and coordinates');
+  await pressButton(page, 'Other apps and coordinates');
   await page.getByRole('button', { name: 'Apple Maps' }).click();
   await expect
     .poll(() => device.getState())
@@ -45,14 +43,14 @@ test('hand-off takes 1 tap from a job, a stop or the route once an app is prefer
       lastOpenedUrl: 'maps://?daddr=40.810000,-98.480000&dirflg=d',
     });
 
-  await tapButton('Open job');
+  await pressButton(page, 'Open job');
   await page.getByRole('button', { name: 'Start recording' }).waitFor();
-  expect(await device.countTaps(() => tapButton('Hand off'))).toBe(1);
+  expect(await device.countTaps(() => pressButton(page, 'Hand off'))).toBe(1);
   await expectForeFlightRoute('40.800000/-98.500000');
 
-  await tapButton('Back');
-  await tapButton('Close');
-  await tapButton('Hand off route');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Hand off route');
   await expectForeFlightRoute('40.800000/-98.500000+40.810000/-98.480000');
 });
 

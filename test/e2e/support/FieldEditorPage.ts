@@ -7,7 +7,7 @@ import type { TestDevice } from './TestDevice';
 type GridPoint = [x: number, y: number];
 
 const FURLONG_M = 201.168;
-/** A tap lands on a whole pixel, which is several metres. */
+/** A tap is rounded to a whole pixel, which is several metres. */
 const ACRES_TOLERANCE = 0.04;
 
 const toLonLat = ([x, y]: GridPoint) =>
