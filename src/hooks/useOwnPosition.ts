@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { computeDistanceM, type LonLat } from '@swathline/domain';
+import { computeDistanceM, getLonLat, type LonLat } from '@swathline/domain';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useMemberServices } from '../context/SessionContext';
@@ -42,7 +42,7 @@ function useFilteredPosition(
       const { latestFix } = locationService.store.getState();
       const next: OwnPosition | null = latestFix && {
         ...latestFix,
-        point: [latestFix.lon, latestFix.lat],
+        point: getLonLat(latestFix),
       };
       if (!shown || !next || shouldUpdate(shown, next)) {
         shown = next;

@@ -22,7 +22,7 @@ import { RecordDetailScreen } from '../screens/records/RecordDetailScreen';
 import { RecordExportScreen } from '../screens/records/RecordExportScreen';
 import { RecordsScreen } from '../screens/records/RecordsScreen';
 import { DeviceStatusScreen } from '../screens/settings/DeviceStatusScreen';
-import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { MemberProfileScreen } from '../screens/settings/MemberProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -56,7 +56,7 @@ export const STACK_SCREENS: {
   OfflineAreas: OfflineAreasScreen,
   ProductEditor: ProductEditorScreen,
   Products: ProductsScreen,
-  Profile: ProfileScreen,
+  Profile: MemberProfileScreen,
   RecordAmendment: RecordAmendmentScreen,
   RecordDetail: RecordDetailScreen,
   RecordExport: RecordExportScreen,

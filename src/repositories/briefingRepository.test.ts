@@ -28,7 +28,7 @@ const getPointOutsideField = (bearingDeg: number, distanceM: number) =>
 describe('readBriefing', () => {
   const field = buildField();
   const memberId = buildMember().id;
-  const surroundings = {
+  const baseRows = {
     field: [field],
     hazard: [
       buildHazard({ type: 'house', point: getPointOutsideField(0, 100) }),
@@ -60,7 +60,7 @@ describe('readBriefing', () => {
 
   it('lists wires and obstacles first, each within its own radius', async () => {
     const { fields, weather } = await readBriefing(
-      await openDatabaseWithRows(surroundings),
+      await openDatabaseWithRows(baseRows),
       memberId,
       [field.id],
     );
@@ -86,7 +86,7 @@ describe('readBriefing', () => {
 
   it("marks what is downwind by the newer of the member's latest record and entered wind", async () => {
     const database = await openDatabaseWithRows({
-      ...surroundings,
+      ...baseRows,
       record: [
         buildRecord({ completedBy: memberId, windDir: 180 }),
         buildRecord({ windDir: 90, startAt: TEST_TIME_MS + 1 }),

@@ -12,8 +12,8 @@ import {
   findAllRows,
   findRowsByIds,
   findRowsByParentIds,
-  findRowsInBounds,
 } from './entityRepository';
+import { findCentralRowsInBounds } from './mapRepository';
 
 test('findAllRows sorts by name without tombstones, and findRowsByIds keeps both order and tombstones', async () => {
   const { server, pilot } = await startCrew();
@@ -54,7 +54,12 @@ test('a power line is found by its field and by bounds that only its line crosse
   const { database } = pilot.member;
 
   expect(
-    await findRowsInBounds(database, 'hazard', [-97.6, 39.9, -97.4, 40.1]),
+    await findCentralRowsInBounds(
+      database,
+      'hazard',
+      [-97.6, 39.9, -97.4, 40.1],
+      10,
+    ),
   ).toMatchObject([{ id: powerLine.id }]);
   expect(
     await findRowsByParentIds(database, 'hazard', [job.fieldId]),

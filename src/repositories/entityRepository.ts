@@ -1,10 +1,10 @@
 import {
   OPEN_JOB_STATUSES,
-  type Bounds,
   type Entity,
   type EntityName,
   type Job,
 } from '@swathline/domain';
+import { uniq } from 'es-toolkit';
 import type { SqlExecutor } from '../database/types';
 import type { SqlValue } from '../device';
 import { ENTITY_TABLES } from './entityTables';
@@ -58,7 +58,7 @@ export async function findRowsByIds<Name extends EntityName>(
     JSON.stringify(ids),
   ]);
   const rowsById = new Map(rows.map(row => [row.id, row]));
-  return [...new Set(ids)]
+  return uniq(ids)
     .map(id => rowsById.get(id))
     .filter(row => row !== undefined);
 }
@@ -86,20 +86,6 @@ export function findAllRows<Name extends EntityName>(
   const filter = columns.includes('deleted') ? 'WHERE deleted = 0' : '';
   const order = columns.includes('name') ? 'name, id' : 'id';
   return selectRows(executor, entity, `${filter} ORDER BY ${order}`);
-}
-
-/** The rows, except tombstones, whose bounding box intersects the given one. */
-export function findRowsInBounds<Name extends 'field' | 'hazard' | 'obstacle'>(
-  executor: SqlExecutor,
-  entity: Name,
-  [west, south, east, north]: Bounds,
-): Promise<Entity<Name>[]> {
-  return selectRows(
-    executor,
-    entity,
-    'WHERE south <= ? AND north >= ? AND west <= ? AND east >= ? AND NOT deleted',
-    [north, south, east, west],
-  );
 }
 
 export function findOpenJobs(executor: SqlExecutor): Promise<Job[]> {

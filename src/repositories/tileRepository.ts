@@ -86,7 +86,7 @@ export async function saveTileEntry(
   );
 }
 
-/** Forgets every file, the installed bundle included. Pins stay, so their tiles download again. */
+/** Deletes every tile entry, those of the installed bundle included. Pins stay, so their tiles download again. */
 export async function deleteAllTileEntries(
   executor: SqlExecutor,
 ): Promise<void> {

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { listEntriesAcknowledgedBefore } from '../repositories/outboxRepository';
 import { deleteEntries } from '../repositories/outboxWriteRepository';
 import type { SyncContext } from './types';
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * millisecondsInDay;
 
 /** `serverTimeMs` comes from a pull that has just succeeded, which proves that the server still has these entries. */
 export async function deleteExpiredEntries(

@@ -46,7 +46,7 @@ describe('hand-off', () => {
     expect((await getPlan('pilot', 3)).installedIds).toEqual(['foreFlight']);
   });
 
-  it('remembers one app of each kind through a restart', async () => {
+  it('persists one preferred app of each kind across a restart', async () => {
     const { device, openApp, getPlan } = await startDevice(
       'garminpilot',
       'waze',
@@ -89,7 +89,7 @@ describe('hand-off', () => {
     });
   });
 
-  it('does not remember an app whose link fails to open', async () => {
+  it('stores no preference for an app whose link fails to open', async () => {
     const { device, openApp } = await startDevice();
     expect(await openApp('foreFlight')).toBe(false);
     expect(device.member.preferences.store.getState().flightApp).toBeNull();

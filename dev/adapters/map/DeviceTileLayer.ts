@@ -1,9 +1,9 @@
+import { TILE_SIZE_PX } from '@swathline/domain';
 import { clamp, omit } from 'es-toolkit';
 import { GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import type { MapTileLayer } from '../../../src/device';
 import type { BrowserFileStorage } from '../createFileStorage';
 
-const TILE_SIZE_PX = 256;
 const MAX_ANCESTOR_LEVELS = 3;
 
 /** Draws tiles from device files. A drawn tile names its file in `data-tile-path`. */

@@ -31,9 +31,6 @@ export const importUploadParametersSchema = z.object({
   fileName: shortTextSchema.optional(),
   lastWrite: writeTokenSchema.optional(),
 });
-export type ImportUploadParameters = z.infer<
-  typeof importUploadParametersSchema
->;
 
 const fieldCandidateSchema = fieldSchema
   .pick({ boundary: true, acres: true, centroid: true })

@@ -86,7 +86,7 @@ function getHazardFeatures({ hazards, obstacles = [] }: CockpitContent) {
   ];
 }
 
-function windForShapefile(polygon: Polygon): LonLat[][] {
+function orientShapefileRings(polygon: Polygon): LonLat[][] {
   return polygon.coordinates.map((ring, index) =>
     computeSignedArea(ring) < 0 === (index === 0) ? ring : [...ring].reverse(),
   );
@@ -100,7 +100,7 @@ export function writeFieldsShapefileZip(content: CockpitContent): Uint8Array {
       'boundaries',
       'polygon',
       getFieldFeatures(content).map(({ boundary, attributes }) => ({
-        parts: windForShapefile(boundary),
+        parts: orientShapefileRings(boundary),
         attributes,
       })),
     ),

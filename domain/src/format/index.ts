@@ -3,6 +3,7 @@ export * from './dates';
 export * from './durations';
 export * from './formatByteCount';
 export * from './formatWind';
+export * from './joinDetails';
 export * from './labels';
 export * from './numbers';
 export { toFraction } from './toFraction';

@@ -77,6 +77,10 @@ export function formatTotal(amount: Numeric, unit: AmountUnit): string {
   return `${formatNumber(amount, 1)} ${unit}`;
 }
 
+export function formatCapacity(capacity: number, unit: AmountUnit): string {
+  return `${formatNumber(capacity, 2, 0)} ${unit}`;
+}
+
 /** "4.6 NM", "5.3 mi", "128 NM" */
 export function formatDistance(distanceNm: number, unit: DistanceUnit): string {
   const distance = unit === 'NM' ? distanceNm : distanceNm * MILES_PER_NM;

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { attempt, memoize } from 'es-toolkit';
 
 /** What a calendar and a clock show in one time zone. */
@@ -8,9 +9,6 @@ export interface WallClock {
   hour: number;
   minute: number;
 }
-
-const DAY_MS = 86_400_000;
-const MINUTE_MS = 60_000;
 
 // Numeric fields only: Hermes does not implement timeZoneName=longOffset, on which @date-fns/tz depends.
 const getWallClockFormatter = memoize(
@@ -58,11 +56,12 @@ export function fromWallClock(
   { date, hour, minute }: WallClock,
   timeZone: string,
 ): number {
-  const wallClockMs = Date.parse(date) + (hour * 60 + minute) * MINUTE_MS;
+  const wallClockMs =
+    Date.parse(date) + (hour * 60 + minute) * millisecondsInMinute;
   const applyOffsetAt = (timestamp: number) =>
     wallClockMs - (getWallClockMs(timestamp, timeZone) - timestamp);
-  const beforeTransition = applyOffsetAt(wallClockMs - DAY_MS);
-  const afterTransition = applyOffsetAt(wallClockMs + DAY_MS);
+  const beforeTransition = applyOffsetAt(wallClockMs - millisecondsInDay);
+  const afterTransition = applyOffsetAt(wallClockMs + millisecondsInDay);
   return (
     [beforeTransition, afterTransition].find(
       timestamp => getWallClockMs(timestamp, timeZone) === wallClockMs,
@@ -76,7 +75,7 @@ export function getCalendarDate(timestamp: number, timeZone: string): string {
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
+  return getUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** The first timestamp of `date` in `timeZone`. */

@@ -2,7 +2,6 @@ import { round } from 'es-toolkit';
 import type { LonLat } from '../model';
 
 export const METERS_PER_FOOT = 0.3048;
-export const FEET_PER_MILE = 5280;
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_NAUTICAL_MILE = 1852;
 export const SQUARE_METERS_PER_ACRE = 4046.8564224;

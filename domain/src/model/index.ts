@@ -4,7 +4,7 @@ export * from './job';
 export * from './limits';
 export * from './load';
 export * from './member';
-export * from './outboxItem';
+export * from './mutation';
 export * from './position';
 export * from './primitives';
 export * from './product';

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 const BYTES_PER_MB = 1_000_000;
 
 /** Input limits. The app applies them on save, so the server never refuses what the app accepted. */
@@ -18,7 +20,7 @@ export const LIMITS = {
   recordProducts: 100,
   photoBytes: 25 * BYTES_PER_MB,
   photoPixels: 100_000_000,
-  trackDurationMs: 6 * 60 * 60 * 1000,
+  trackDurationMs: 6 * millisecondsInHour,
   importFileBytes: 50 * BYTES_PER_MB,
   importUnzippedBytes: 200 * BYTES_PER_MB,
   importFields: 10_000,

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { joinDetails } from '../format/joinDetails';
 import type { RecordSubject } from '../model';
 import {
   createRule,
@@ -22,10 +22,10 @@ export function layOutLetterhead(
   { operationName, operationAddress, operationLicenceNo }: RecordSubject,
   { title, subtitle }: { title: string; subtitle: string },
 ): Block[] {
-  const operationDetails = compact([
+  const operationDetails = joinDetails([
     operationAddress,
     operationLicenceNo && `License ${operationLicenceNo}`,
-  ]).join(' · ');
+  ]);
   return [
     layOutColumns([2, 1], (index, width) =>
       index === 0

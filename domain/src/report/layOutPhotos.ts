@@ -1,7 +1,7 @@
 import type { PDFDocument, PDFImage } from '@cantoo/pdf-lib';
-import { attemptAsync, chunk, compact } from 'es-toolkit';
+import { attemptAsync, chunk } from 'es-toolkit';
 import { imageMeta } from 'image-meta';
-import { formatDateTime } from '../format';
+import { formatDateTime, joinDetails } from '../format';
 import { formatDecimalDegrees } from '../geometry';
 import {
   attachHeader,
@@ -94,14 +94,14 @@ function formatCaption(
   index: number,
   timeZone: string,
 ) {
-  return compact([
+  return joinDetails([
     `Photo ${index + 1}`,
     photo && formatDateTime(photo.takenAt, timeZone),
     photo &&
       photo.lon !== null &&
       photo.lat !== null &&
       formatDecimalDegrees([photo.lon, photo.lat]),
-  ]).join(' · ');
+  ]);
 }
 
 /** Two photos per row. A file that is missing or damaged leaves a frame that says so. */

@@ -133,9 +133,21 @@ it('decodeTrack refuses a corrupted byte or returns values in range', () => {
 });
 
 it('decodeTrack stops inflating a column that exceeds its point count', () => {
-  const bomb = deflateRawSync(Buffer.alloc(50_000_000));
-  const header = encodeVarints([SIGNATURE, 1, 10, 0, 0, 0, 0, 0, bomb.length]);
-  const [error] = attempt(() => decodeTrack(Buffer.concat([header, bomb])));
+  const oversizedColumn = deflateRawSync(Buffer.alloc(50_000_000));
+  const header = encodeVarints([
+    SIGNATURE,
+    1,
+    10,
+    0,
+    0,
+    0,
+    0,
+    0,
+    oversizedColumn.length,
+  ]);
+  const [error] = attempt(() =>
+    decodeTrack(Buffer.concat([header, oversizedColumn])),
+  );
   expect(error).toMatchObject({
     code: 'file_unreadable',
     cause: { message: expect.stringContaining('maxByteLength=80') },

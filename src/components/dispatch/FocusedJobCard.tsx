@@ -3,9 +3,9 @@ import {
   formatCount,
   formatProductSummary,
   isJobOpen,
+  joinDetails,
   type JobDetails,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import {
   AppText,
   Button,
@@ -41,12 +41,12 @@ export function FocusedJobCard({ details, actions }: FocusedJobCardProps) {
             {title}
           </AppText>
           <AppText variant="detail" color="secondary" numberOfLines={2}>
-            {compact([
+            {joinDetails([
               assignee?.name,
               formatAcres(acres),
               formatProductSummary(products),
               !loadPlan.problem && formatCount(loadPlan.loads.length, 'load'),
-            ]).join(' · ')}
+            ])}
           </AppText>
         </Column>
         <JobStatusPill status={job.status} />

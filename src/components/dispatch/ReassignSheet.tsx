@@ -1,5 +1,6 @@
 import {
   countLoadsOverCapacity,
+  formatCapacity,
   formatCount,
   getRigCapacity,
   getRoleVocabulary,
@@ -10,7 +11,7 @@ import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import type { Reassignment } from '../../usecases/reassignJobs';
 import { FooterButton, NoticeBanner, Sheet, SwitchRow } from '../ui';
-import { describeAssignee, describeJobs, formatCapacity } from './describeJobs';
+import { describeAssignee, describeJobs } from './describeJobs';
 
 /** "500 gal instead of 400 gal", once for each pair of differing capacities. */
 export function listCapacityChanges(

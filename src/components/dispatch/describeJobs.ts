@@ -1,9 +1,9 @@
 import {
+  formatCapacity,
   formatCount,
-  formatNumber,
+  joinDetails,
   listMissingSendProperties,
   ROLE_LABELS,
-  type AmountUnit,
   type JobDetails,
   type JobPlan,
   type Member,
@@ -32,16 +32,12 @@ export function describeMissingProperties(job: JobPlan): string {
   return compact([nouns.slice(0, -1).join(', '), nouns.at(-1)]).join(' and ');
 }
 
-export function formatCapacity(capacity: number, unit: AmountUnit): string {
-  return `${formatNumber(capacity, 2, 0)} ${unit}`;
-}
-
 /** "Pilot · N502PA · 500 gal · 3,000 lb" */
 export function describeAssignee(member: Member): string {
-  return compact([
+  return joinDetails([
     ROLE_LABELS[member.role],
     member.rigId,
     member.capacityGal && formatCapacity(member.capacityGal, 'gal'),
     member.capacityLb && formatCapacity(member.capacityLb, 'lb'),
-  ]).join(' · ');
+  ]);
 }

@@ -1,5 +1,4 @@
-import { formatAcres, formatCount } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { formatAcres, formatCount, joinDetails } from '@swathline/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import {
   AppText,
@@ -89,7 +88,7 @@ interface ImportFieldCardProps {
 function ImportFieldCard({ row, isChecked, onPress }: ImportFieldCardProps) {
   const content = {
     title: row.name,
-    subtitle: compact([formatAcres(row.acres), row.customer]).join(' · '),
+    subtitle: joinDetails([formatAcres(row.acres), row.customer]),
   };
   return row.existingName === null ? (
     <ListCard

@@ -1,5 +1,4 @@
-import { formatAcres, type Field } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { formatAcres, joinDetails, type Field } from '@swathline/domain';
 import { FieldThumbnail, ListCard } from '../ui';
 
 interface FieldCardProps {
@@ -10,7 +9,7 @@ interface FieldCardProps {
 
 /** "158.12 ac · Larkin Farms" */
 export function formatFieldSummary({ acres, customer }: Field): string {
-  return compact([formatAcres(acres), customer]).join(' · ');
+  return joinDetails([formatAcres(acres), customer]);
 }
 
 export function FieldCard({ field, ...cardProps }: FieldCardProps) {

@@ -2,9 +2,9 @@ import {
   formatAcres,
   formatDate,
   formatProductSummary,
+  joinDetails,
   type ApplicationRecord,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SectionCard, SectionRow, useShowMore } from '../ui';
 
@@ -27,10 +27,10 @@ export function FieldHistory({
         <SectionRow
           key={record.id}
           label={formatDate(record.startAt, record.timezone, 'full')}
-          detail={compact([
+          detail={joinDetails([
             formatProductSummary(record.productTotals),
             record.applicatorName,
-          ]).join(' · ')}
+          ])}
           value={record.voiding ? 'Void' : formatAcres(record.acresApplied)}
           valueEmphasis={record.voiding ? 'muted' : 'strong'}
           valueDetail={record.isPartial ? 'Part of the field' : undefined}

@@ -2,9 +2,9 @@ import {
   formatAcres,
   formatCalendarDate,
   formatProductSummary,
+  joinDetails,
   type JobDetails,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import {
   FieldThumbnail,
@@ -39,14 +39,14 @@ export function JobCard({
       badge={cardProps.badge ?? <JobStatusPill status={job.status} />}
       tone={tone}
       title={title}
-      subtitle={compact([
+      subtitle={joinDetails([
         formatAcres(acres),
         products.length === job.mix.length && formatProductSummary(products),
-      ]).join(' · ')}
-      caption={compact([
+      ])}
+      caption={joinDetails([
         showsDate && formatCalendarDate(job.date),
         job.customer,
-      ]).join(' · ')}
+      ])}
       leading={
         <>
           {leading}

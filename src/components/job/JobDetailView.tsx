@@ -1,6 +1,7 @@
 import {
   getCurrentStop,
   isStopFlown,
+  joinDetails,
   type JobDetails,
 } from '@swathline/domain';
 import { compact, sortBy } from 'es-toolkit';
@@ -26,7 +27,7 @@ function formatSubtitle({ job, stops }: JobDetails): string {
     stops.length > 1
       ? `Stops ${firstNumber}–${stops.at(-1)?.stopNumber}`
       : `Stop ${firstNumber}`;
-  return compact([job.customer, job.crop, firstNumber && stopText]).join(' · ');
+  return joinDetails([job.customer, job.crop, firstNumber && stopText]);
 }
 
 interface JobDetailViewProps {

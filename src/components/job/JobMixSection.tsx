@@ -2,12 +2,13 @@ import {
   describeMixRates,
   formatCount,
   formatRate,
+  joinDetails,
   LOAD_PLAN_PROBLEM_MESSAGES,
   MISSING_DENSITY_LABEL,
   type JobDetails,
   type LoadPlan,
 } from '@swathline/domain';
-import { compact, countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SectionCard, SectionRow } from '../ui';
 
@@ -17,11 +18,11 @@ function summarizeLoads({ loads, problem }: LoadPlan): string {
     return LOAD_PLAN_PROBLEM_MESSAGES[problem];
   }
   const { mixed, delivered } = countBy(loads, load => load.status);
-  return compact([
+  return joinDetails([
     loads.length > 0 && formatCount(loads.length, 'load'),
     mixed && `${mixed} mixed`,
     delivered && `${delivered} delivered`,
-  ]).join(' · ');
+  ]);
 }
 
 export function JobMixSection({

@@ -1,6 +1,5 @@
-import { formatAcres, type Field } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import { useFieldSearch } from '../../hooks/useFieldSearch';
+import { formatFieldSummary } from '../fields/FieldCard';
 import {
   FieldThumbnail,
   FooterButton,
@@ -20,10 +19,6 @@ interface FieldPickerSheetProps {
   onDismiss(): void;
 }
 
-export function describeField({ acres, customer }: Field): string {
-  return compact([formatAcres(acres), customer]).join(' · ');
-}
-
 export function FieldSearchSheet({
   jobFields,
   onDismiss,
@@ -37,7 +32,7 @@ export function FieldSearchSheet({
       describeItem={field => ({
         key: field.id,
         label: field.name,
-        detail: describeField(field),
+        detail: formatFieldSummary(field),
         leading: <FieldThumbnail field={field} size={44} />,
       })}
       selectedKeys={jobFields.fieldIds}

@@ -1,9 +1,11 @@
+import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useShortestRoute } from '../dispatch/ShortestRouteSheet';
+import { formatFieldSummary } from '../fields/FieldCard';
 import { moveItem } from '../reorder/reorderMath';
 import {
   Button,
@@ -14,11 +16,7 @@ import {
   SectionRow,
 } from '../ui';
 import { summarizeFields } from './FieldPickerMap';
-import {
-  describeField,
-  FieldMapSheet,
-  FieldSearchSheet,
-} from './FieldPickerSheets';
+import { FieldMapSheet, FieldSearchSheet } from './FieldPickerSheets';
 import type { JobForm } from './jobFormSchema';
 import { OrderedItemButtons } from './OrderedItemButtons';
 import type { JobFields } from './useJobFields';
@@ -97,7 +95,7 @@ function FieldRows({ fields, fieldIds, setFieldIds, toggleField }: JobFields) {
       'NM',
     );
     if (orderedIds) {
-      setFieldIds([...new Set([...orderedIds, ...fieldIds])]);
+      setFieldIds(union(orderedIds, fieldIds));
     }
   }
 
@@ -112,7 +110,9 @@ function FieldRows({ fields, fieldIds, setFieldIds, toggleField }: JobFields) {
           label={field.name}
           labelColor={field.deleted ? 'danger' : undefined}
           detail={
-            field.deleted ? 'This field was deleted.' : describeField(field)
+            field.deleted
+              ? 'This field was deleted.'
+              : formatFieldSummary(field)
           }
           trailing={
             <OrderedItemButtons

@@ -1,5 +1,4 @@
-import type { JobDetails, JobPlan } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { joinDetails, type JobDetails, type JobPlan } from '@swathline/domain';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
@@ -87,7 +86,7 @@ export function JobEditorForm(props: JobEditorFormProps) {
   const { form, jobFields, loadSummary, isSent, isSaving, submitJob } = editor;
   const fieldSummary =
     jobFields.fields.length > 0 && summarizeFields(jobFields.fields);
-  const summary = compact([fieldSummary, loadSummary]).join(' · ');
+  const summary = joinDetails([fieldSummary, loadSummary]);
   return (
     <TwoPaneLayout
       primary={

@@ -1,5 +1,6 @@
 import {
   amountUnitSchema,
+  formatCapacity,
   formatTypedNumber,
   getRigCapacity,
   getRoleVocabulary,
@@ -9,7 +10,6 @@ import {
 } from '@swathline/domain';
 import { useWatch } from 'react-hook-form';
 import { useLocale } from '../../hooks/useLocale';
-import { formatCapacity } from '../dispatch/describeJobs';
 import {
   Button,
   Column,

@@ -1,10 +1,10 @@
 import {
   formatAcres,
   isDryMix,
+  joinDetails,
   type JobDetails,
   type LoadPlanField,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePreference } from '../../hooks/usePreference';
@@ -19,7 +19,7 @@ import { AreaTotalsCard } from './AreaTotalsCard';
 import { LoadActionButton } from './LoadActionButton';
 import { LoadList } from './LoadList';
 import { LoadPlanSummary } from './LoadPlanSummary';
-import { formatCapacity } from './loadTexts';
+import { describeTank } from './loadTexts';
 import { RecipeCard } from './RecipeCard';
 import { RecipeChangeBanner } from './RecipeChangeBanner';
 import { getLoadListKey } from './shownLoad';
@@ -98,11 +98,11 @@ export function MixAndLoadsView({ details }: { details: JobDetails }) {
       primary={
         <Screen
           title="Mix & loads"
-          subtitle={compact([
+          subtitle={joinDetails([
             details.title,
             formatAcres(details.acres),
-            formatCapacity(details),
-          ]).join(' · ')}
+            describeTank(details),
+          ])}
           isScrollable={false}
           footer={isRecipeInList && footer}
         >

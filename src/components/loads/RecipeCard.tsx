@@ -1,11 +1,11 @@
 import {
   describeLoad,
+  joinDetails,
   LOAD_STATUS_LABELS,
   type AmountUnit,
   type JobDetails,
   type PlannedLoad,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 import {
@@ -65,12 +65,12 @@ export function RecipeCard({
             />
           </Row>
           <AppText variant="detail" color="secondary">
-            {compact([
+            {joinDetails([
               findLoadGroup(load, details)?.name,
               acresText,
               sizeTexts.find(text => text !== sizeText),
               mixSnapshot.rigId,
-            ]).join(' · ')}
+            ])}
           </AppText>
         </Column>
         {listLoadWarnings(load, details).map(message => (

@@ -1,6 +1,6 @@
 import {
   describeMixRates,
-  formatNumber,
+  formatCapacity,
   getRoleVocabulary,
   getUnflownLoadGroups,
   type JobDetails,
@@ -33,11 +33,11 @@ export function findDensityProductId(
 }
 
 /** "500 gal hopper" */
-export function formatCapacity({ job, assignee }: JobDetails): string | null {
+export function describeTank({ job, assignee }: JobDetails): string | null {
   const { tankNoun } = getRoleVocabulary(assignee?.role ?? 'pilot');
   return job.capacity === null
     ? null
-    : `${formatNumber(job.capacity, 2, 0)} ${job.capacityUnit} ${tankNoun}`;
+    : `${formatCapacity(job.capacity, job.capacityUnit)} ${tankNoun}`;
 }
 
 /** The water rate, then the total spray rate where that differs, one to a line. */
@@ -76,7 +76,7 @@ export function listLoadWarnings(
       ) &&
       'Not needed: nothing is left to spray here.',
     load.mixDiffers && 'Holds a different mix than the job has now.',
-    load.exceedsCapacity && `Too big for the ${formatCapacity(details)}.`,
+    load.exceedsCapacity && `Too big for the ${describeTank(details)}.`,
     findLoadGroup(load, details)?.isRemoved &&
       'Its field is no longer on the job.',
   ]);

@@ -16,15 +16,12 @@ interface CompactMapProps extends Pick<
   /** The heading of the enlarged map. */
   title: string;
   heightPx?: number;
-  /** Replaces the enlarged map, for a screen that opens the Map tab instead. */
-  onExpand?(): void;
 }
 
 /** A map for a scrolling page: drags scroll the page, and a button enlarges it. */
 export function CompactMap({
   title,
   heightPx = 200,
-  onExpand,
   showsOwnPosition = false,
   initialLayerName = 'satellite',
   ...otherProps
@@ -46,7 +43,7 @@ export function CompactMap({
         label="Enlarge map"
         variant="floating"
         style={styles.expandButton}
-        onPress={onExpand ?? (() => setIsExpanded(true))}
+        onPress={() => setIsExpanded(true)}
       />
       {isExpanded && (
         <Sheet

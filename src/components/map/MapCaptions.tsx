@@ -1,5 +1,4 @@
-import type { TileLayerInfo } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { joinDetails, type TileLayerInfo } from '@swathline/domain';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { AppText, Icon } from '../ui';
@@ -14,10 +13,10 @@ interface MapCaptionsProps {
 /** Notices about what the map lacks, and the layer's attribution. Touches pass through to the map. */
 export function MapCaptions({ notices, layerInfo }: MapCaptionsProps) {
   const styles = useStyles();
-  const attribution = compact([
+  const attribution = joinDetails([
     layerInfo?.attribution,
     layerInfo?.editionLabel,
-  ]).join(' · ');
+  ]);
   return (
     <View style={styles.captions}>
       {notices.map(notice => (

@@ -1,5 +1,4 @@
-import { formatByteCount } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { formatByteCount, joinDetails } from '@swathline/domain';
 import { useMemberServices } from '../../context/SessionContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type {
@@ -120,7 +119,7 @@ export function OfflineAreaCard(props: OfflineAreaCardProps) {
   return (
     <ListCard
       title={area.name}
-      subtitle={compact([detailLabel, size]).join(' · ')}
+      subtitle={joinDetails([detailLabel, size])}
       tone={status.tone}
       badge={<StatusPill {...status} />}
       trailing={

@@ -1,5 +1,10 @@
-import { formatNumber, formatRate, type Product } from '@swathline/domain';
-import { capitalize, compact } from 'es-toolkit';
+import {
+  formatNumber,
+  formatRate,
+  joinDetails,
+  type Product,
+} from '@swathline/domain';
+import { capitalize } from 'es-toolkit';
 import {
   normalizeSearchText,
   splitSearchWords,
@@ -12,11 +17,11 @@ export function describeProduct({
   form,
   density,
 }: Product): string {
-  return compact([
+  return joinDetails([
     formatRate(rate, rateUnit),
     capitalize(form),
     density && `${formatNumber(density, 3, 0)} lb/gal`,
-  ]).join(' · ');
+  ]);
 }
 
 /** "EPA 100-1098 · REI 4 h" */
@@ -24,10 +29,10 @@ export function describeProductLabel({
   epaRegistrationNo,
   reiHours,
 }: Product): string {
-  return compact([
+  return joinDetails([
     epaRegistrationNo && `EPA ${epaRegistrationNo}`,
     reiHours === null ? 'REI not set' : `REI ${formatNumber(reiHours, 2, 0)} h`,
-  ]).join(' · ');
+  ]);
 }
 
 /** The products whose name or EPA number holds every word of `searchText`. */

@@ -3,8 +3,9 @@ import {
   formatTimeAgo,
   formatTypedNumber,
   formatWind,
+  joinDetails,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useWatch } from 'react-hook-form';
 import { useNowMs } from '../../hooks/useClock';
 import { useLastWeather } from '../../hooks/useLastWeather';
@@ -14,7 +15,7 @@ import type { RecordForm } from './useRecordForm';
 
 const WEATHER_NAMES = ['windMph', 'windDir', 'tempF'] as const;
 /** Longer than any working day. */
-const MAX_WEATHER_AGE_MS = 18 * 60 * 60_000;
+const MAX_WEATHER_AGE_MS = 18 * millisecondsInHour;
 const AGE_REFRESH_INTERVAL_MS = 30_000;
 
 /** Weather is never pre-filled: the member confirms the last values, or types new ones. */
@@ -30,10 +31,10 @@ export function LastWeatherOffer({ form }: { form: RecordForm }) {
   ) {
     return null;
   }
-  const summary = compact([
+  const summary = joinDetails([
     formatWind(weather),
     weather.tempF !== null && `${formatNumber(weather.tempF, 1, 0)} °F`,
-  ]).join(' · ');
+  ]);
   return (
     <NoticeBanner
       icon="weather-windy"

@@ -1,5 +1,8 @@
-import type { RecordFormOutput, RecordFormValues } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import {
+  joinDetails,
+  type RecordFormOutput,
+  type RecordFormValues,
+} from '@swathline/domain';
 import { useWatch, type FieldErrors } from 'react-hook-form';
 import { useDeviceAdapters } from '../../context/DeviceAdaptersContext';
 import { useUseCase } from '../../hooks/useUseCase';
@@ -71,7 +74,7 @@ export function RecordDraftForm(opened: OpenedRecordDraft) {
   return (
     <Screen
       title="Application record"
-      subtitle={compact([subject.fieldName, subject.customer]).join(' · ')}
+      subtitle={joinDetails([subject.fieldName, subject.customer])}
       right={<DraftStatusLabel status={draftStatus} />}
       footer={
         <FooterButton

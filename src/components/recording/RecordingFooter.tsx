@@ -1,5 +1,4 @@
-import { formatAcres } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { formatAcres, joinDetails } from '@swathline/domain';
 import { useMemberServices } from '../../context/SessionContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUseCase } from '../../hooks/useUseCase';
@@ -43,11 +42,11 @@ export function RecordingFooter({ draft }: { draft: RecordDraft }) {
         value: stop,
         icon: 'record-circle-outline',
         label: stop.field.name,
-        detail: compact([
+        detail: joinDetails([
           `Stop ${stop.stopNumber}`,
           formatAcres(stop.progress.remainingAcres),
           stop.jobId !== draft.jobId && 'Another job: check the mix',
-        ]).join(' · '),
+        ]),
       })),
     });
     if (nextStop) {

@@ -2,9 +2,9 @@ import {
   formatAcres,
   formatDate,
   formatProductSummary,
+  joinDetails,
   type ReviewItem,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import type { RecordDetails } from '../../repositories/recordRepository';
 import { FieldThumbnail, IconLabel, ListCard } from '../ui';
@@ -43,11 +43,11 @@ export const RecordCard = memo(
         tone={tone}
         title={record.fieldName}
         subtitle={`${formatAcres(record.acresApplied)} · ${formatProductSummary(record.productTotals)}`}
-        caption={compact([
+        caption={joinDetails([
           showsDate && formatDate(record.startAt, record.timezone, 'short'),
           record.customer,
           canReview && record.applicatorName,
-        ]).join(' · ')}
+        ])}
         leading={
           <FieldThumbnail
             field={{

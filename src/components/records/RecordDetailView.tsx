@@ -1,5 +1,4 @@
-import { formatDate, listRecordPhotos } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { formatDate, joinDetails, listRecordPhotos } from '@swathline/domain';
 import { StyleSheet } from 'react-native';
 import { usePhotoUris } from '../../hooks/usePhotoUris';
 import { useUseCase } from '../../hooks/useUseCase';
@@ -99,10 +98,10 @@ function LoadedRecord({ details }: { details: RecordDetails }) {
   return (
     <Screen
       title={record.fieldName}
-      subtitle={compact([
+      subtitle={joinDetails([
         record.customer,
         formatDate(record.startAt, record.timezone, 'full'),
-      ]).join(' · ')}
+      ])}
       right={<RecordSyncPill syncState={details.syncState} />}
       isScrollable={false}
       footer={

@@ -12,6 +12,7 @@ import {
   formatWind,
   getMethodVocabulary,
   getReentry,
+  joinDetails,
   NOT_RECORDED_LABEL,
   type ApplicationRecord,
 } from '@swathline/domain';
@@ -58,10 +59,10 @@ export function RecordProductsSection({ record }: RecordSectionProps) {
         <SectionRow
           key={product.productId}
           label={product.name}
-          detail={compact([
+          detail={joinDetails([
             product.epaRegistrationNo && `EPA ${product.epaRegistrationNo}`,
             product.isRestrictedUse && 'Restricted use',
-          ]).join(' · ')}
+          ])}
           value={formatProductTotal(product)}
           valueDetail={formatRate(product.rate, product.rateUnit)}
         />

@@ -1,5 +1,4 @@
-import { ROLE_LABELS } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import { joinDetails, ROLE_LABELS } from '@swathline/domain';
 import { useCurrentMember } from '../../context/SessionContext';
 import { IconDisc, SectionCard } from '../ui';
 import { SettingsLinkRow } from './SettingsLinkRow';
@@ -12,7 +11,7 @@ export function ProfileSection() {
         route="Profile"
         leading={<IconDisc icon="account" />}
         label={name}
-        detail={compact([ROLE_LABELS[role], rigId]).join(' · ')}
+        detail={joinDetails([ROLE_LABELS[role], rigId])}
       />
     </SectionCard>
   );

@@ -1,4 +1,4 @@
-import type { JobDetails, Member } from '@swathline/domain';
+import { joinDetails, type JobDetails, type Member } from '@swathline/domain';
 import { compact } from 'es-toolkit';
 import type { DayJobs } from '../../repositories/jobRepository';
 
@@ -13,7 +13,7 @@ export interface TodayRow {
 
 /** "Sam Reyes · N402SW" */
 export function formatAssignee({ assignee }: JobDetails): string {
-  return compact([assignee?.name, assignee?.rigId]).join(' · ');
+  return joinDetails([assignee?.name, assignee?.rigId]);
 }
 
 /** Earlier jobs are listed only under today's date. A driver's rows are grouped by assignee. */

@@ -10,7 +10,6 @@ export interface PressableSurfaceProps extends AccessibilityProps {
   disabled?: boolean;
   feedback?: 'tap' | 'toggle';
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 }
 

@@ -16,14 +16,14 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineAreasScreen } from '../offlineMaps/OfflineAreasScreen';
 import { DeviceStatusScreen } from './DeviceStatusScreen';
-import { ProfileScreen } from './ProfileScreen';
+import { MemberProfileScreen } from './MemberProfileScreen';
 import { SyncStatusScreen } from './SyncStatusScreen';
 
 /** The pages that a tablet shows beside the list. Any other route is pushed. */
 const PANE_PAGES: Partial<Record<SettingsRoute, ReactNode>> = {
   DeviceStatus: <DeviceStatusScreen />,
   OfflineAreas: <OfflineAreasScreen />,
-  Profile: <ProfileScreen />,
+  Profile: <MemberProfileScreen />,
   SyncStatus: <SyncStatusScreen />,
 };
 

@@ -1,4 +1,4 @@
-import { formatTimeAgo, type PositionPing } from '@swathline/domain';
+import { formatTimeAgo, getLonLat, type PositionPing } from '@swathline/domain';
 import { createMarker, type MapFeatures } from './mapFeatures';
 
 const STALE_POSITION_AGE_MS = 5 * 60_000;
@@ -34,7 +34,7 @@ export function buildDriverFeatures(
     const isStale = isPositionStale(position, serverTimeMs);
     return createMarker(
       { kind: 'driver', id: position.memberId },
-      [position.lon, position.lat],
+      getLonLat(position),
       {
         shape: 'badge',
         tone: isStale ? 'neutral' : 'info',

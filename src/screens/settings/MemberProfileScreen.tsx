@@ -28,7 +28,7 @@ const IDENTIFIER_PROPS = {
   autoCorrect: false,
 } as const;
 
-export function ProfileScreen() {
+export function MemberProfileScreen() {
   const navigation = useAppNavigation();
   const isPane = use(IsSecondaryPaneContext);
   const showToast = useToast();

@@ -22,11 +22,6 @@ export const mutationSchema = z.object({
 });
 export type Mutation = z.infer<typeof mutationSchema>;
 
-export const outboxItemSchema = mutationSchema.extend({
-  attempts: counterSchema,
-});
-export type OutboxItem = z.infer<typeof outboxItemSchema>;
-
 /** A typed change to one row, before it receives an id, a timestamp and a base version. */
 export type MutationInput = {
   [Name in MutableEntityName]: { entity: Name; entityId: string } & (
