@@ -46,7 +46,8 @@ export async function findJobRecords(
       )) offset 0
     ) as children where entity = 'record'
   `.execute(database);
-  return rows.map(row => row.document);
+  // The driver's result outlives the query. Emptied, it keeps a long export's batches out of V8's old generation.
+  return rows.splice(0).map(row => row.document);
 }
 
 /** A superset of the hazards and obstacles that the record's copy of the boundary shows. */
