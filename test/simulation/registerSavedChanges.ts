@@ -9,6 +9,7 @@ export function registerSavedChanges(
   seenItemIds = new Map<string, string | null>(),
 ): SavedChange[] {
   return replica.takeNewMutations().map(mutation => {
+    const base = model.savedChanges.get(mutation.baseItemId ?? '');
     const change = {
       index: model.savedChanges.size,
       mutation,
@@ -17,6 +18,8 @@ export function registerSavedChanges(
       replicaName: replica.name,
       isCreation: !seenItemIds.has(mutation.entityId),
       seenItemId: seenItemIds.get(mutation.entityId) ?? null,
+      ownBaseItemId:
+        base?.replicaName === replica.name ? base.mutation.id : null,
       wasApplied: false,
       isRedundant: false,
       isWithdrawn: false,

@@ -28,6 +28,22 @@ function hasRestartedDownload(replica: Replica): boolean {
   return (replica.findCheckpoint()?.generation ?? 1) > 1;
 }
 
+/** A row whose creation was refused is hidden, although later edits of it can still await their answer. */
+function wasCreationRefused(
+  { model }: Simulation,
+  replica: Replica,
+  entityId: string,
+): boolean {
+  const creation = [...model.savedChanges.values()].find(
+    change => change.isCreation && change.mutation.entityId === entityId,
+  );
+  return (
+    creation?.replicaName === replica.name &&
+    !creation.wasApplied &&
+    !replica.listPendingItems().some(item => item.id === creation.mutation.id)
+  );
+}
+
 /** G3: each property shows the value of the newest pending change that writes it. */
 export function checkPendingChanges(simulation: Simulation, replica: Replica) {
   const items = replica
@@ -43,7 +59,10 @@ export function checkPendingChanges(simulation: Simulation, replica: Replica) {
     const { mutation, memberId, isCreation } = change;
     const row = replica.findRow(mutation.entity, mutation.entityId);
     if (!row) {
-      const isExcused = !isCreation && hasRestartedDownload(replica);
+      const isExcused =
+        !isCreation &&
+        (hasRestartedDownload(replica) ||
+          wasCreationRefused(simulation, replica, mutation.entityId));
       assertGuarantee('G3', isExcused, 'pending row is not visible', change);
       continue;
     }

@@ -11,6 +11,8 @@ export interface SavedChange {
   isCreation: boolean;
   /** The item whose version of the row was on the author's screen. */
   seenItemId: string | null;
+  /** The author's own earlier item that this one is queued behind. */
+  ownBaseItemId: string | null;
   /** True once any server has applied it, even if a restore has since lost it. */
   wasApplied: boolean;
   /** Its latest application changed nothing, so a restore cannot lose anything of it. */

@@ -72,13 +72,16 @@ export function listRefusalReasons(
       referencedValues.isRemoved
     );
   };
+  const followsUnappliedEdit =
+    change.ownBaseItemId !== null &&
+    !state.appliedItemIds.has(change.ownBaseItemId);
   const conditions = {
     forbidden: !isPermitted(state, change),
     entity_missing: entity === 'load' ? !parentJob : !row && !change.isCreation,
     conflict:
       getMergeRule(change.mutation) === 'versioned' &&
       row &&
-      row.versionItemIds.at(-1) !== change.seenItemId,
+      (row.versionItemIds.at(-1) !== change.seenItemId || followsUnappliedEdit),
     in_use:
       op === 'delete' &&
       listModelRows(state, 'job').some(
