@@ -11,9 +11,9 @@ import type {
   RouteRequest,
 } from './types';
 
-export const REQUEST_IDLE_TIMEOUT_MS = 30_000;
+const REQUEST_IDLE_TIMEOUT_MS = 30_000;
 // Upload progress counts bytes handed to the socket, whose buffer drains slowly on a weak link.
-export const TRANSFER_IDLE_TIMEOUT_MS = 60_000;
+const TRANSFER_IDLE_TIMEOUT_MS = 60_000;
 
 const SESSION_REFUSAL_CODES = ['session_invalid', 'member_removed'] as const;
 export type SessionRefusalCode = (typeof SESSION_REFUSAL_CODES)[number];

@@ -29,7 +29,7 @@ function useFilteredPosition(
   shouldUpdate: UpdateFilter,
   isEnabled: boolean,
 ): OwnPosition | null {
-  const { locationService } = useMemberServices();
+  const { locationWatcher } = useMemberServices();
   const isActive = useIsFocused() && isEnabled;
   const [position, setPosition] = useState<OwnPosition | null>(null);
 
@@ -39,7 +39,7 @@ function useFilteredPosition(
     }
     let shown: OwnPosition | null = null;
     function updatePosition(): void {
-      const { latestFix } = locationService.store.getState();
+      const { latestFix } = locationWatcher.store.getState();
       const next: OwnPosition | null = latestFix && {
         ...latestFix,
         point: getLonLat(latestFix),
@@ -51,11 +51,11 @@ function useFilteredPosition(
     }
     updatePosition();
     const subscriptions = [
-      locationService.store.subscribe(updatePosition),
-      locationService.subscribe(),
+      locationWatcher.store.subscribe(updatePosition),
+      locationWatcher.subscribe(),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [isActive, locationService, shouldUpdate]);
+  }, [isActive, locationWatcher, shouldUpdate]);
 
   return isEnabled ? position : null;
 }
@@ -73,7 +73,7 @@ export function useCoarseOwnPoint(): LonLat | null {
 /** Non-null while recording and direct-to must be disabled. */
 export function useLocationProblem(): LocationProblem | null {
   return useStore(
-    useMemberServices().locationService.store,
+    useMemberServices().locationWatcher.store,
     getLocationProblem,
   );
 }

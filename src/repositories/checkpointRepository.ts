@@ -20,7 +20,7 @@ export interface SyncCheckpoint {
   lastSyncedAt: number | null;
 }
 
-export const INITIAL_CHECKPOINT: SyncCheckpoint = {
+const INITIAL_CHECKPOINT: SyncCheckpoint = {
   generation: 1,
   liveCursor: null,
   historyCursor: null,

@@ -1,7 +1,7 @@
 import { createJobChangeTracker } from './createJobChangeTracker';
 import { createJobNotifier } from './createJobNotifier';
 import { createMemberCore, type MemberOptions } from './createMemberCore';
-import { LocationService } from './location';
+import { LocationWatcher } from './location';
 import { combineServices } from './memberLifecycle';
 import { createPositionCache } from './positions/createPositionCache';
 import { PositionPublisher } from './positions/PositionPublisher';
@@ -12,21 +12,21 @@ import { MapTiles } from './tiles/MapTiles';
 /** The composition root of a signed-in member. Only the session manager calls `lifecycle`. */
 export async function createMemberServices(options: MemberOptions) {
   const { core, coreService } = await createMemberCore(options);
-  const locationService = new LocationService({
+  const locationWatcher = new LocationWatcher({
     ...core.adapters,
     permissionMonitor: core.permissionMonitor,
     onTick: core.runDueTimers,
   });
   const mapTiles = new MapTiles(core);
-  const trackRecorder = new TrackRecorder(core, locationService);
-  const positionPublisher = new PositionPublisher(core, locationService);
+  const trackRecorder = new TrackRecorder(core, locationWatcher);
+  const positionPublisher = new PositionPublisher(core, locationWatcher);
   const positionCache = createPositionCache(core);
   const jobChangeTracker = createJobChangeTracker(core);
   const recordFileCache = createRecordFileCache(core);
   return {
     ...core,
     jobChangeTracker,
-    locationService,
+    locationWatcher,
     mapTiles,
     positionCache,
     positionPublisher,
@@ -35,7 +35,7 @@ export async function createMemberServices(options: MemberOptions) {
     lifecycle: combineServices(
       [
         coreService,
-        locationService,
+        locationWatcher,
         trackRecorder,
         positionPublisher,
         positionCache,

@@ -7,7 +7,7 @@ const INITIAL_RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const MAX_RETRY_DELAY_MS = 600_000;
 const MAX_ATTEMPTS = 20;
 
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return INITIAL_RETRY_DELAYS_MS[failureCount - 1] ?? MAX_RETRY_DELAY_MS;
 }
 

@@ -9,7 +9,7 @@ const MAX_POSITION_AGE_MS = 2 * 60_000;
 
 /** Copies a picker's temporary file into app storage. */
 export async function importPhoto(
-  { adapters, locationService, memberId, serverClock }: UseCaseContext,
+  { adapters, locationWatcher, memberId, serverClock }: UseCaseContext,
   uri: string,
   source: PhotoSource,
 ): Promise<FormPhoto> {
@@ -24,7 +24,7 @@ export async function importPhoto(
       ? new RefusalError('payload_too_large', 'That photo is over 25 MB.')
       : new RefusalError('file_unreadable', 'That photo cannot be read.');
   }
-  const { latestFix } = locationService.store.getState();
+  const { latestFix } = locationWatcher.store.getState();
   const isFixUsable =
     source === 'camera' &&
     latestFix !== null &&

@@ -28,9 +28,9 @@ export async function startRecording(
   context: UseCaseContext,
   jobField: JobFieldKey,
 ): Promise<void> {
-  const { database, locationService, memberId, trackRecorder } = context;
-  await locationService.refreshPermission();
-  if (locationService.store.getState().permission !== 'granted') {
+  const { database, locationWatcher, memberId, trackRecorder } = context;
+  await locationWatcher.refreshPermission();
+  if (locationWatcher.store.getState().permission !== 'granted') {
     throw new RefusalError('forbidden', 'Turn on precise location to record.');
   }
   const { recording } = trackRecorder;

@@ -1,4 +1,3 @@
-export { ProcessKilledError } from './AppProcess';
 export * from './createHttpEndpoint';
 export * from './createTestDevice';
 export * from './faults';

@@ -30,7 +30,7 @@ export interface RowChange extends StoredRow {
 export const createToken = () => randomBytes(12).toString('base64url');
 
 /** Everything that a backup holds. */
-export function createServerData() {
+function createServerData() {
   return {
     rows: new Map<string, StoredRow>(),
     /** Indexed by change sequence. */

@@ -57,7 +57,7 @@ export const pushRequestSchema = z.object({
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
-export const pushResultSchema = z.discriminatedUnion('status', [
+const pushResultSchema = z.discriminatedUnion('status', [
   z.object({ id: idSchema, status: z.literal('applied') }),
   z.object({ id: idSchema, status: z.literal('conflict') }),
   z.object({

@@ -47,10 +47,7 @@ export function formatZoneName(timestamp: number, timeZone: string): string {
 }
 
 /** "7:48 AM CDT" */
-export function formatTimeWithZone(
-  timestamp: number,
-  timeZone: string,
-): string {
+function formatTimeWithZone(timestamp: number, timeZone: string): string {
   return `${formatTime(timestamp, timeZone)} ${formatZoneName(timestamp, timeZone)}`;
 }
 

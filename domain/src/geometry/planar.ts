@@ -49,7 +49,7 @@ export function computePlanarDistance(
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
-export function interpolatePoint(
+function interpolatePoint(
   start: PlanarPoint,
   end: PlanarPoint,
   ratio: number,

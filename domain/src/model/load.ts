@@ -17,7 +17,7 @@ import { productInputSchema } from './product';
 /** The `fieldId` of the loads of a job with `combinesFields`. */
 export const COMBINED_FIELD_ID = NIL;
 
-export const loadStatusSchema = z.enum(['planned', 'mixed', 'delivered']);
+const loadStatusSchema = z.enum(['planned', 'mixed', 'delivered']);
 export type LoadStatus = z.infer<typeof loadStatusSchema>;
 
 /** A mix with every product property that its quantities depend on. */

@@ -104,7 +104,7 @@ export const recordPayloadSchema = recordContentSchema
   .partial();
 
 /** Circumstances on the record's arrival that a dispatcher must review. */
-export const recordFlagSchema = z.enum([
+const recordFlagSchema = z.enum([
   'jobCancelled',
   'jobReassigned',
   'jobMissing',

@@ -26,7 +26,7 @@ export function sumFractions(values: readonly (number | Fraction)[]): Fraction {
 }
 
 /** null when any value is null. */
-export function sumNullableFractions(
+function sumNullableFractions(
   values: readonly (Fraction | null)[],
 ): Fraction | null {
   return values.every(value => value !== null) ? sumFractions(values) : null;

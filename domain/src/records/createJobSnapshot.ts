@@ -15,7 +15,7 @@ import {
 import { createMixRecipe, type RecipeProduct } from '../quantities';
 
 /** A job as a member saw it, with the names and values of the rows that it refers to. Plain JSON. */
-export const jobSnapshotSchema = jobPlanSchema
+const jobSnapshotSchema = jobPlanSchema
   .omit({
     sequence: true,
     fieldIds: true,

@@ -14,7 +14,7 @@ export const tileBoundsSchema = z.tuple([
   latitudeSchema,
 ]);
 
-export const tileLayerInfoSchema = z.object({
+const tileLayerInfoSchema = z.object({
   minZoom: tileZoomSchema,
   maxZoom: tileZoomSchema,
   bounds: tileBoundsSchema,

@@ -25,7 +25,7 @@ import {
 } from '../geometry';
 import type { LonLat, Polygon } from '../model';
 
-export const REGION_UNITS_PER_METER = 100;
+const REGION_UNITS_PER_METER = 100;
 const ARC_TOLERANCE_UNITS = 10;
 const MITER_LIMIT = 2;
 /** Adjacent swaths leave thousands of smaller slivers, which count in the acres but are not drawn. */

@@ -5,7 +5,7 @@ import type { LonLat, Track } from '../model';
 import { getLonLat, type TrackLogPoint } from './trackLog';
 
 /** A longer interval between fixes is never drawn or counted as sprayed. */
-export const MAX_TRACK_GAP_MS = 5000;
+const MAX_TRACK_GAP_MS = 5000;
 
 /** In an imported log, a step this many times the usual one is a gap. */
 const IMPORT_GAP_RATIO = 3;

@@ -12,8 +12,8 @@ import { encodeVarints, VarintReader } from './varint';
 const SIGNATURE = 0x535754;
 const FORMAT_VERSION = 1;
 
-export const MAX_TRACK_POINTS = 1_000_000;
-export const MAX_SWATH_VERTICES = 2_000_000;
+const MAX_TRACK_POINTS = 1_000_000;
+const MAX_SWATH_VERTICES = 2_000_000;
 
 /** A value in [min, max] is stored as round(value × scale). */
 const COLUMN_FORMATS = {

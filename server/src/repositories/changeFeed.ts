@@ -20,7 +20,7 @@ export interface FeedPage extends FeedSnapshot {
 }
 
 /** Uncompressed. The row that crosses this limit is the page's last. */
-export const PAGE_BYTE_LIMIT = 1_500_000;
+const PAGE_BYTE_LIMIT = 1_500_000;
 const ACTIVE_JOB_LIMIT = 500;
 
 /** Concatenates the stored JSON text of the relation `page` into a RowSet. */

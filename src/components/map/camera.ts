@@ -8,8 +8,8 @@ import {
 import { clamp } from 'es-toolkit';
 import type { MapCamera } from '../../device';
 
-export const MIN_ZOOM = 2;
-export const MAX_ZOOM = 19;
+const MIN_ZOOM = 2;
+const MAX_ZOOM = 19;
 const MAX_FIT_ZOOM = 17;
 const POINT_FIT_ZOOM = 14;
 const MIN_FIT_SIZE_PX = 64;

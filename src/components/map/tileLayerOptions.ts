@@ -1,6 +1,6 @@
 import { TILE_LAYER_NAMES, type TileLayerName } from '@swathline/domain';
 
-export const TILE_LAYER_LABELS: Record<TileLayerName, string> = {
+const TILE_LAYER_LABELS: Record<TileLayerName, string> = {
   satellite: 'Satellite',
   sectional: 'Sectional',
 };

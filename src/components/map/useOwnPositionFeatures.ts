@@ -7,10 +7,10 @@ import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { buildOwnPositionFeatures } from './scene/buildOwnPositionFeatures';
 
 export function useOwnPositionFeatures(isEnabled: boolean) {
-  const { locationService } = useMemberServices();
+  const { locationWatcher } = useMemberServices();
   const vehicle = useCurrentMember().role === 'pilot' ? 'aircraft' : 'ground';
   const position = useOwnPosition(isEnabled);
-  const isStale = useStore(locationService.store, state => !state.isFixCurrent);
+  const isStale = useStore(locationWatcher.store, state => !state.isFixCurrent);
   return {
     point: position?.point ?? null,
     features:

@@ -6,7 +6,7 @@ import type { Recording } from '../../services/recording/Recording';
 import { AppText, IconLabel, Row } from '../ui';
 
 export function GpsStatusLine({ recording }: { recording: Recording }) {
-  const fix = useStore(useMemberServices().locationService.store, state =>
+  const fix = useStore(useMemberServices().locationWatcher.store, state =>
     state.isFixCurrent ? state.latestFix : null,
   );
   const hasWriteFailure = useStore(

@@ -7,7 +7,7 @@ import { getFixProblem } from '../../services/recording/recordingState';
 export function useFixProblem({ store }: Recording) {
   return getFixProblem(
     useStore(store),
-    useStore(useMemberServices().locationService.store),
+    useStore(useMemberServices().locationWatcher.store),
     useNowMs(1000, 'device'),
   );
 }

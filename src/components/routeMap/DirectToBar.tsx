@@ -1,5 +1,8 @@
-import { describeDirectCourse, type LonLat } from '@swathline/domain';
-import { compact } from 'es-toolkit';
+import {
+  describeDirectCourse,
+  joinDetails,
+  type LonLat,
+} from '@swathline/domain';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useMemberServices } from '../../context/SessionContext';
@@ -23,9 +26,9 @@ export function DirectToBar({
   ownPosition,
   onEnd,
 }: DirectToBarProps) {
-  const { locationService } = useMemberServices();
+  const { locationWatcher } = useMemberServices();
   const isFixCurrent = useStore(
-    locationService.store,
+    locationWatcher.store,
     state => state.isFixCurrent,
   );
   const noFixText = useLocationProblem()
@@ -42,10 +45,7 @@ export function DirectToBar({
         </AppText>
         <AppText variant="heading" color={isFixCurrent ? 'text' : 'muted'}>
           {course
-            ? compact([
-                course.text,
-                isFixCurrent && course.timeEnRouteText,
-              ]).join(' · ')
+            ? joinDetails([course.text, isFixCurrent && course.timeEnRouteText])
             : noFixText}
         </AppText>
         {course && !isFixCurrent && (

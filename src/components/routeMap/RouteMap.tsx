@@ -1,4 +1,4 @@
-import { isPointInPolygon, type LonLat } from '@swathline/domain';
+import { getLonLat, isPointInPolygon, type LonLat } from '@swathline/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useRow } from '../../hooks/useRow';
@@ -38,7 +38,7 @@ function useDestination({
   return (
     driver && {
       name: driver.name,
-      point: [driver.position.lon, driver.position.lat],
+      point: getLonLat(driver.position),
     }
   );
 }

@@ -4,12 +4,12 @@ import {
   formatFieldProgress,
   formatProductSummary,
   formatTimeAgo,
+  getLonLat,
   getRoleVocabulary,
   isDriftSensitive,
+  joinDetails,
   type HazardSource,
-  type LonLat,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import { useRow } from '../../hooks/useRow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SharedPosition } from '../../repositories/positionRepository';
@@ -31,11 +31,11 @@ function StopCard({ model, stop }: RouteMapProps & { stop: RouteStop }) {
   return (
     <MapItemCard
       title={field.name}
-      subtitle={compact([
+      subtitle={joinDetails([
         formatAcres(field.acres),
         job.crop,
         products.length === job.mix.length && formatProductSummary(products),
-      ]).join(' · ')}
+      ])}
       leading={
         stopNumber ? (
           <NumberBadge number={stopNumber} tone={getStopTone(stop)} />
@@ -75,17 +75,17 @@ function StopCard({ model, stop }: RouteMapProps & { stop: RouteStop }) {
   );
 }
 
-function FieldCard({ model, id }: RouteMapProps & { id: string }) {
+function SelectedFieldCard({ model, id }: RouteMapProps & { id: string }) {
   const navigation = useAppNavigation();
   const { data: field } = useRow('field', id);
   return field ? (
     <MapItemCard
       title={field.name}
-      subtitle={compact([
+      subtitle={joinDetails([
         formatAcres(field.acres),
         field.customer,
         'Not on this route',
-      ]).join(' · ')}
+      ])}
       leading={<Icon name="vector-polygon" size={24} color="muted" />}
       onClose={() => model.select(null)}
     >
@@ -107,14 +107,14 @@ function DriverCard({
   driver,
 }: RouteMapProps & { driver: SharedPosition }) {
   const { name, member, position } = driver;
-  const centroid: LonLat = [position.lon, position.lat];
+  const centroid = getLonLat(position);
   return (
     <MapItemCard
       title={name}
-      subtitle={compact([
+      subtitle={joinDetails([
         member.name !== name && member.name,
         `Position sent ${formatTimeAgo(position.at, model.serverTimeMs)}`,
-      ]).join(' · ')}
+      ])}
       leading={<Icon name="truck" size={24} color="info" />}
       onClose={() => model.select(null)}
     >
@@ -174,7 +174,7 @@ export function SelectionCard({
       return driver && <DriverCard model={model} driver={driver} />;
     }
     case 'field':
-      return <FieldCard model={model} id={item.id} />;
+      return <SelectedFieldCard model={model} id={item.id} />;
     case 'hazard':
     case 'obstacle':
       return <HazardCard model={model} item={item} />;

@@ -1,17 +1,18 @@
 import {
   computeDistanceNm,
   formatAcres,
-  formatCount,
   formatDistance,
   formatTimeAgo,
+  getLonLat,
   getRoleVocabulary,
+  joinDetails,
   type LonLat,
 } from '@swathline/domain';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useCurrentMember } from '../../context/SessionContext';
 import { useCoarseOwnPoint } from '../../hooks/useOwnPosition';
 import type { SharedPosition } from '../../repositories/positionRepository';
+import { HazardCountLabel } from '../job/HazardCountLabel';
 import { computeFitBounds, isPositionStale } from '../map';
 import {
   CardList,
@@ -57,22 +58,14 @@ function StopRow({
     <ListCard
       tone={tone}
       title={field.name}
-      caption={compact([formatAcres(field.acres), job.crop]).join(' · ')}
+      caption={joinDetails([formatAcres(field.acres), job.crop])}
       leading={
         <FieldThumbnail field={field} number={stop.stopNumber} tone={tone} />
       }
       badge={<JobStatusPill status={job.status} />}
       meta={
         <>
-          {hazards.length > 0 && (
-            <IconLabel
-              icon="alert"
-              color="danger"
-              variant="captionStrong"
-              label={String(hazards.length)}
-              accessibilityLabel={formatCount(hazards.length, 'hazard')}
-            />
-          )}
+          <HazardCountLabel count={hazards.length} />
           <DistanceLabel from={ownPoint} to={field.centroid} />
         </>
       }
@@ -92,7 +85,7 @@ function DriverRow({
   onSelected,
 }: RowProps & { driver: SharedPosition }) {
   const { name, member, position } = driver;
-  const point: LonLat = [position.lon, position.lat];
+  const point = getLonLat(position);
   const tone = isPositionStale(position, model.serverTimeMs)
     ? 'neutral'
     : 'info';
@@ -100,10 +93,10 @@ function DriverRow({
     <ListCard
       tone={tone}
       title={name}
-      caption={compact([
+      caption={joinDetails([
         member.name !== name && member.name,
         formatTimeAgo(position.at, model.serverTimeMs),
-      ]).join(' · ')}
+      ])}
       leading={<IconDisc icon="truck" tone={tone} size={44} />}
       meta={<DistanceLabel from={ownPoint} to={point} />}
       isSelected={member.id === model.selection?.id}

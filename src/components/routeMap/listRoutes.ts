@@ -5,6 +5,7 @@ import {
   formatCount,
   formatDistance,
   isJobWorkedBy,
+  joinDetails,
   type DistanceUnit,
   type JobDetails,
   type JobStop,
@@ -96,7 +97,7 @@ export function summarizeRoutes(
   const earlierCount =
     sumBy(routes, route => route.stops.length) - fields.length;
   const lengthNm = computeRouteLengthNm(fields.map(field => field.centroid));
-  return compact([
+  return joinDetails([
     dayRoutes.length > 1 && formatCount(dayRoutes.length, 'route'),
     fields.length > 0 && formatCount(fields.length, 'stop'),
     fields.length > 0 && formatAcres(sumBy(fields, field => field.acres)),
@@ -104,5 +105,5 @@ export function summarizeRoutes(
       fields.length > 1 &&
       formatDistance(lengthNm, distanceUnit),
     earlierCount > 0 && `${earlierCount} unfinished from earlier days`,
-  ]).join(' · ');
+  ]);
 }

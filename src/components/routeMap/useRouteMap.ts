@@ -78,7 +78,7 @@ function useRoutes(requestedJob: JobDetails | null | undefined) {
 
 /** The data and selection of the Map tab. Each new `params` object selects and frames its job or field. */
 export function useRouteMap(params: TabParams['Map']) {
-  const { locationService } = useMemberServices();
+  const { locationWatcher } = useMemberServices();
   const { width, height } = useWindowDimensions();
   const [, setDate] = useSelectedDate();
   const { data: requestedJob } = useJobDetails(params?.jobId);
@@ -168,7 +168,7 @@ export function useRouteMap(params: TabParams['Map']) {
     startDirectTo(target: DirectToTarget, area: DirectToArea): void {
       setDirectTo(target);
       setFocus(
-        getDirectToBounds(locationService.store.getState().latestFix, area),
+        getDirectToBounds(locationWatcher.store.getState().latestFix, area),
       );
       if (width < height && height < MIN_TWO_CARD_WINDOW_HEIGHT_PX) {
         select(null);

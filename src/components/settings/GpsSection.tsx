@@ -20,10 +20,10 @@ const RECEIVER_PILLS = {
 } satisfies Record<string, StatusPillProps>;
 
 export function GpsSection() {
-  const { locationService } = useMemberServices();
+  const { locationWatcher } = useMemberServices();
   const position = useOwnPosition();
   const problem = useLocationProblem();
-  const receiverState = useStore(locationService.store, ({ isFixCurrent }) =>
+  const receiverState = useStore(locationWatcher.store, ({ isFixCurrent }) =>
     isFixCurrent ? 'receiving' : 'searching',
   );
   return (

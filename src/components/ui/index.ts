@@ -21,7 +21,6 @@ export * from './feedback/RenderErrorBoundary';
 export * from './feedback/SplashView';
 export * from './forms/DraftStatusLabel';
 export * from './forms/FormControlProps';
-export * from './forms/FormDateTimeInput';
 export * from './forms/FormNumberInput';
 export * from './forms/FormPasswordInput';
 export * from './forms/FormSelect';

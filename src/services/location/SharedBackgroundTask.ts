@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { BackgroundNotice } from '../../device';
-import type { LocationDependencies } from './LocationService';
+import type { LocationDependencies } from './LocationWatcher';
 
 function mergeNotices(
   notices: readonly BackgroundNotice[],

@@ -1,2 +1,2 @@
-export * from './LocationService';
+export * from './LocationWatcher';
 export * from './locationState';

@@ -1,4 +1,8 @@
-import { computeDistanceM, MIN_MOVING_SPEED_MPS } from '@swathline/domain';
+import {
+  computeDistanceM,
+  getLonLat,
+  MIN_MOVING_SPEED_MPS,
+} from '@swathline/domain';
 import type { LocationFix } from '../../device';
 
 const PING_INTERVAL_MS = 30_000;
@@ -6,14 +10,11 @@ const RETRY_DELAY_MS = 5000;
 const MIN_DISPLACEMENT_M = 15;
 const MAX_ACCURACY_M = 200;
 
-function measureDistanceM(from: LocationFix, to: LocationFix): number {
-  return computeDistanceM([from.lon, from.lat], [to.lon, to.lat]);
-}
-
 /** True when the distance exceeds what the error of the two fixes explains. */
 function isDisplaced(from: LocationFix, to: LocationFix): boolean {
   const errorM = (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
-  return measureDistanceM(from, to) > Math.max(MIN_DISPLACEMENT_M, errorM);
+  const distanceM = computeDistanceM(getLonLat(from), getLonLat(to));
+  return distanceM > Math.max(MIN_DISPLACEMENT_M, errorM);
 }
 
 /** Decides which fixes are sent: the first, one every 30 s while moving, and one at each stop. */

@@ -16,7 +16,7 @@ async function setSharing(device: TestDevice, shareLocation: boolean) {
   await updateProfile(device.member, { shareLocation });
   await device.waitUntilIdle();
   await device.member.positionPublisher.waitUntilIdle();
-  await device.member.locationService.refreshPermission();
+  await device.member.locationWatcher.refreshPermission();
 }
 
 /** The pilot's device shares, so that a test can also record on it. */
@@ -156,7 +156,7 @@ describe('PositionPublisher', () => {
   it('resumes after a restart', async () => {
     const { device, driveNorth } = await startSharing();
     await device.restartApp();
-    await device.member.locationService.refreshPermission();
+    await device.member.locationWatcher.refreshPermission();
     device.system.setForeground(false);
     expect(await driveNorth(31)).toEqual([1, 31]);
   });

@@ -7,7 +7,7 @@ import type { LocationFix, Unsubscribe } from '../../device';
 import { findRowById } from '../../repositories/entityRepository';
 import { CoalescingTask } from '../../sync/CoalescingTask';
 import type { MemberCore } from '../createMemberCore';
-import type { LocationService } from '../location';
+import type { LocationWatcher } from '../location';
 import type { MemberService } from '../memberLifecycle';
 import { PingSchedule } from './PingSchedule';
 
@@ -40,7 +40,7 @@ export class PositionPublisher implements MemberService {
 
   constructor(
     private readonly core: MemberCore,
-    private readonly locationService: LocationService,
+    private readonly locationWatcher: LocationWatcher,
   ) {
     this.memberTask = new CoalescingTask(() => this.applyMemberRow(), {
       onError: error =>
@@ -88,7 +88,7 @@ export class PositionPublisher implements MemberService {
 
   private beginSharing(): void {
     const controller = new AbortController();
-    const unsubscribe = this.locationService.subscribe({
+    const unsubscribe = this.locationWatcher.subscribe({
       backgroundNotice: BACKGROUND_NOTICE,
       onFix: fix => this.handleFix(fix, controller.signal),
     });

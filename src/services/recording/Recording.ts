@@ -8,7 +8,7 @@ import {
 } from '../../repositories/trackPointRepository';
 import { CoalescingTask } from '../../sync/CoalescingTask';
 import type { MemberCore } from '../createMemberCore';
-import { getLocationProblem, type LocationService } from '../location';
+import { getLocationProblem, type LocationWatcher } from '../location';
 import { CoverageFeed } from './CoverageFeed';
 import { FixSampler } from './FixSampler';
 import type { RecordingState } from './recordingState';
@@ -17,7 +17,7 @@ interface RecordingDependencies extends Pick<
   MemberCore,
   'adapters' | 'database'
 > {
-  locationService: LocationService;
+  locationWatcher: LocationWatcher;
   /** Called once the recording has suspended itself. */
   onDurationLimit(): void;
   onLocationLost(): void;
@@ -62,20 +62,20 @@ export class Recording {
     if (this.store.getState().suspendedAt === null) {
       return;
     }
-    const { adapters, locationService, onLocationLost } = this.dependencies;
+    const { adapters, locationWatcher, onLocationLost } = this.dependencies;
     this.store.setState({
       suspendedAt: null,
       lastActivityAt: adapters.clock.getTimeMs(),
     });
     this.subscriptions = [
-      locationService.subscribe({
+      locationWatcher.subscribe({
         onFix: fix => this.handleFix(fix),
         backgroundNotice: {
           title: 'Recording',
           body: this.draft.prefill.subject.fieldName,
         },
       }),
-      locationService.store.subscribe((state, previousState) => {
+      locationWatcher.store.subscribe((state, previousState) => {
         if (getLocationProblem(state) && !getLocationProblem(previousState)) {
           onLocationLost();
         }

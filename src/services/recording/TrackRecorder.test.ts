@@ -178,7 +178,7 @@ describe('TrackRecorder', () => {
     const getProblem = () =>
       getFixProblem(
         getState(),
-        pilot.member.locationService.store.getState(),
+        pilot.member.locationWatcher.store.getState(),
         pilot.system.getDeviceTimeMs(),
       );
     await emitFixes(pilot, 9, { accuracyM: 65 });
@@ -195,7 +195,7 @@ describe('TrackRecorder', () => {
     const { pilot, uploadPoints } = await startRecordingCrew();
     for (const permission of ['granted', 'blocked', 'granted'] as const) {
       pilot.system.permissions.location = permission;
-      await pilot.member.locationService.refreshPermission();
+      await pilot.member.locationWatcher.refreshPermission();
       await emitFixes(pilot, 2);
     }
     expect(pilot.interactions.notifications.at(-1)?.title).toBe(

@@ -15,7 +15,7 @@ import {
   type RecordedPoint,
 } from '../../repositories/trackPointRepository';
 import type { MemberCore } from '../createMemberCore';
-import type { LocationService } from '../location';
+import type { LocationWatcher } from '../location';
 import type { MemberService, StopReason } from '../memberLifecycle';
 import { Recording } from './Recording';
 import { getElapsedMs } from './recordingState';
@@ -40,7 +40,7 @@ export class TrackRecorder implements MemberService {
 
   constructor(
     private readonly core: MemberCore,
-    private readonly locationService: LocationService,
+    private readonly locationWatcher: LocationWatcher,
   ) {}
 
   get recording(): Recording | null {
@@ -116,7 +116,7 @@ export class TrackRecorder implements MemberService {
     return new Recording(
       {
         ...this.core,
-        locationService: this.locationService,
+        locationWatcher: this.locationWatcher,
         onDurationLimit: () =>
           this.runDetached(
             'closing the track at its duration limit',

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { isEqual, noop } from 'es-toolkit';
 import { isApiError } from '../../api/errors';
 import { fetchTileCatalog } from '../../api/tileRoutes';
@@ -7,7 +8,7 @@ import { CoalescingTask } from '../../sync/CoalescingTask';
 import { TILE_RETRY_DELAY_MS } from './OfflineTileScheduler';
 import type { TileContext } from './tileState';
 
-const REFRESH_INTERVAL_MS = 60 * 60_000;
+const REFRESH_INTERVAL_MS = millisecondsInHour;
 
 /** Fetches the server's layers and editions at sign-in, on reconnecting, on foregrounding and hourly. */
 export class TileCatalogUpdater {

@@ -15,7 +15,7 @@ const EVICTION_BATCH_SIZE = 50;
 /** The cap on tiles that are stored only because they were viewed. */
 export const VIEWED_TILE_CAP_BYTES = 500_000_000;
 /** Tiles never take the last of the disk, which records, tracks and photos need. */
-export const RESERVED_FREE_BYTES = 300_000_000;
+const RESERVED_FREE_BYTES = 300_000_000;
 const EVICTION_INTERVAL_RATIO = 0.02;
 
 /** Takes a tile key, a layer name or a file name. The path is the same in device storage and in the app package. */

@@ -14,7 +14,7 @@ import { getMetersPerPixel } from '../camera';
 import type { MapHazard, MapObstacle } from './buildHazardFeatures';
 
 /** Each shape and marker is a native view, so their number is what makes a map slow. */
-export const SCENE_LIMITS = { field: 250, hazard: 50, obstacle: 30 } as const;
+const SCENE_LIMITS = { field: 250, hazard: 50, obstacle: 30 } as const;
 /** Below this zoom a marker is larger than a field. */
 const MIN_HAZARD_ZOOM = 12;
 

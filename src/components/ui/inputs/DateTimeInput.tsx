@@ -7,14 +7,13 @@ import type { InputMessageProps } from './InputFrame';
 import { PickerInput } from './PickerInput';
 import { useDateTimePicker } from './useDateTimePicker';
 
-export interface DateTimeInputProps extends InputMessageProps {
+interface DateTimeInputProps extends InputMessageProps {
   label: string;
   mode: 'date' | 'time';
   /** Wall-clock text without a time zone: YYYY-MM-DD or HH:mm, by `mode`. */
   value: string;
   onChange(value: string): void;
   dateStyle?: DateStyle;
-  disabled?: boolean;
 }
 
 export function DateTimeInput({

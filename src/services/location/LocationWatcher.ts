@@ -29,7 +29,7 @@ export interface LocationSubscriber {
 }
 
 /** Owns the app's only position watcher and its background task; both run only while a subscriber needs them. */
-export class LocationService {
+export class LocationWatcher {
   readonly store = createStore<LocationState>(() => INITIAL_LOCATION_STATE);
   private readonly subscribers = new Set<LocationSubscriber>();
   private readonly backgroundTask: SharedBackgroundTask;

@@ -21,7 +21,7 @@ async function startDevice(permission: PermissionStatus = 'granted') {
   });
   device.system.permissions.location = permission;
   const account = server.addMember();
-  const { locationService: service } = await device.signIn(account);
+  const { locationWatcher: service } = await device.signIn(account);
   return {
     server,
     account,
