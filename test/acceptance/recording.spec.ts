@@ -1,4 +1,4 @@
-import { expect, test } from '../e2e/support';
+import { expect, pressButton, test } from '../e2e/support';
 import {
   enterWeather,
   expectSyncStatus,
@@ -9,7 +9,6 @@ import {
   saveRecord,
   startRecording,
   takePhoto,
-  tapButton,
 } from '../e2e/support/recordingFlow';
 
 test('acceptance 5: a field completed offline syncs as one record with 2 photos', async ({
@@ -33,7 +32,7 @@ test('acceptance 5: a field completed offline syncs as one record with 2 photos'
   ).toBeVisible();
   await expect.poll(() => readPointCount(page)).toBeGreaterThan(20);
   const shownPointCount = await readPointCount(page);
-  await tapButton(page, 'Stop');
+  await pressButton(page, 'Stop');
   await enterWeather(page);
   await takePhoto(page, 1);
   await takePhoto(page, 2);
@@ -77,7 +76,7 @@ test('acceptance 6: a kill between the commit and its response leaves one record
   const device = await openDevice(pilot);
   const { page } = device;
   await openJob(page);
-  await tapButton(page, /^Complete field/);
+  await pressButton(page, /^Complete field/);
   await enterWeather(page);
   await device.updateSettings({ isAirplaneMode: true });
   await saveRecord(page);
@@ -107,7 +106,7 @@ test('acceptance 11: Start recording with location denied shows a notice', async
   const device = await openDevice(pilot, { locationPermission: 'blocked' });
   const { page } = device;
   await openJob(page);
-  await tapButton(page, 'Start recording');
+  await pressButton(page, 'Start recording');
 
   const notice = page.getByRole('dialog', { name: 'Location is off' });
   await notice.getByRole('button', { name: 'Open settings' }).click();
@@ -119,6 +118,6 @@ test('acceptance 11: Start recording with location denied shows a notice', async
   expect(await operation.listRows('track')).toEqual([]);
 
   await device.setPermission('location', 'granted');
-  await tapButton(page, 'Start recording');
+  await pressButton(page, 'Start recording');
   await expect(page.getByRole('switch', { name: 'Spray' })).toBeVisible();
 });

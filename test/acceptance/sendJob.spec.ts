@@ -1,6 +1,6 @@
 import { buildBoundary } from '../builders';
-import { expect, test } from '../e2e/support';
-import { openDispatch, pressButton } from '../e2e/support/dispatchSteps';
+import { expect, pressButton, test } from '../e2e/support';
+import { openDispatch } from '../e2e/support/dispatchSteps';
 
 const ARRIVAL_TIMEOUT_MS = 10_000;
 

@@ -2,8 +2,8 @@ import { addCalendarDays } from '@swathline/domain';
 import { sortBy } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
 import { buildBoundary, buildRecordContent, TEST_CENTER } from '../builders';
-import { expect, test, type TestOperation } from './support';
-import { getJobCard, openDispatch, pressButton } from './support/dispatchSteps';
+import { expect, pressButton, test, type TestOperation } from './support';
+import { getJobCard, openDispatch } from './support/dispatchSteps';
 
 /** The server's jobs in route order, each with the name of its field. */
 async function listJobs(operation: TestOperation) {

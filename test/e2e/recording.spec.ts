@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, pressButton, test } from './support';
 import {
   enterWeather,
   PILOT_PROFILE,
@@ -7,7 +7,6 @@ import {
   saveRecord,
   startRecording,
   takePhoto,
-  tapButton,
 } from './support/recordingFlow';
 
 test('a kill during recording or with a half-filled record loses no point, photo or typed value', async ({
@@ -25,14 +24,14 @@ test('a kill during recording or with a half-filled record loses no point, photo
   const pointCountBeforeKill = await readPointCount(page);
 
   await device.restartApp();
-  await tapButton(page, /^Recording interrupted · Home Quarter/);
+  await pressButton(page, /^Recording interrupted · Home Quarter/);
   const restoredPointCount = await readPointCount(page);
   expect(restoredPointCount).toBeGreaterThanOrEqual(pointCountBeforeKill);
-  await tapButton(page, 'Resume recording');
+  await pressButton(page, 'Resume recording');
   await expect
     .poll(() => readPointCount(page))
     .toBeGreaterThan(restoredPointCount);
-  await tapButton(page, 'Stop');
+  await pressButton(page, 'Stop');
 
   const typedTexts = {
     'Acres applied': '148.',
@@ -40,17 +39,17 @@ test('a kill during recording or with a half-filled record loses no point, photo
     'Wind, mph': '4',
     Notes: 'Left a buffer by the creek',
   };
-  await tapButton(page, /^Azoxy 2SC/);
+  await pressButton(page, /^Azoxy 2SC/);
   for (const [name, text] of Object.entries(typedTexts)) {
     await getInput(name).fill(text);
   }
   await takePhoto(page, 1);
 
   await device.restartApp();
-  await tapButton(page, /^Home Quarter.*Finish$/);
+  await pressButton(page, /^Home Quarter.*Finish$/);
   for (const [name, text] of Object.entries(typedTexts)) {
     if (name.startsWith('Total')) {
-      await tapButton(page, /^Azoxy 2SC/);
+      await pressButton(page, /^Azoxy 2SC/);
     }
     await expect(getInput(name)).toHaveValue(text);
   }
@@ -85,12 +84,12 @@ test('a record saves with the camera denied, and the second field stays within t
   const device = await openDevice(pilot, { cameraPermission: 'blocked' });
   const { page } = device;
   await startRecording(page);
-  await tapButton(page, 'Stop');
-  await tapButton(page, 'Take a photo');
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Take a photo');
   await expect(
     page.getByRole('dialog', { name: 'Camera is off' }),
   ).toBeVisible();
-  await tapButton(page, 'Not now');
+  await pressButton(page, 'Not now');
   await enterWeather(page);
   await saveRecord(page);
   await returnToToday(page);
@@ -99,14 +98,14 @@ test('a record saves with the camera denied, and the second field stays within t
     2,
   );
   const saveTapCount = await device.countTaps(async () => {
-    await tapButton(page, 'Stop');
+    await pressButton(page, 'Stop');
     await expect(
       page.getByText(/^Your last weather, (just now|\d+ min ago)$/),
     ).toBeVisible();
     await expect(page.getByRole('textbox', { name: 'Wind, mph' })).toHaveValue(
       '',
     );
-    await tapButton(page, 'Still right');
+    await pressButton(page, 'Still right');
     await saveRecord(page);
   });
   expect(saveTapCount).toBe(3);
@@ -128,8 +127,8 @@ test('Next field and Finish later leave drafts that can be saved after a cancel 
   const device = await openDevice(pilot);
   const { page } = device;
   await startRecording(page);
-  await tapButton(page, 'Next field');
-  await tapButton(page, /^West Pivot/);
+  await pressButton(page, 'Next field');
+  await pressButton(page, /^West Pivot/);
   await expect(page.getByRole('heading', { name: 'West Pivot' })).toBeVisible();
   await expect
     .poll(() => device.getState())
@@ -141,20 +140,20 @@ test('Next field and Finish later leave drafts that can be saved after a cancel 
   const { api } = await operation.getDispatcher();
   await api.upsertRow('job', { status: 'cancelled' }, { entityId: job.id });
   await expect(page.getByText(/^Stop spraying/)).toBeVisible();
-  await tapButton(page, 'More actions');
-  await tapButton(page, /^Finish later/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Finish later/);
   await expect(page.getByText(/^Track saved/)).toBeVisible();
   await returnToToday(page);
 
-  await tapButton(page, /^West Pivot.*Finish$/);
-  await tapButton(page, 'Started by mistake');
-  await tapButton(page, 'Mark as mistake');
-  await tapButton(page, /^Home Quarter.*Finish$/);
+  await pressButton(page, /^West Pivot.*Finish$/);
+  await pressButton(page, 'Started by mistake');
+  await pressButton(page, 'Mark as mistake');
+  await pressButton(page, /^Home Quarter.*Finish$/);
   await page.getByRole('textbox', { name: 'Acres applied' }).fill('60');
   await expect(page.getByRole('button', { name: /15\.00 gal/ })).toBeVisible();
   await enterWeather(page);
-  await tapButton(page, 'Save and complete field');
-  await tapButton(page, /^No, leave it open/);
+  await pressButton(page, 'Save and complete field');
+  await pressButton(page, /^No, leave it open/);
 
   await expect
     .poll(() => operation.listRows('record'))

@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { pressButton } from './pressButton';
 
 export const PILOT_PROFILE = {
   rigId: 'N000AG',
   licenceNo: 'CA-000123',
   swathWidthFt: 66,
 };
-
-export const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 /** From Today. */
 export async function openJob(page: Page, title = 'Home Quarter') {
@@ -17,7 +15,7 @@ export async function openJob(page: Page, title = 'Home Quarter') {
 /** From Today. */
 export async function startRecording(page: Page, jobTitle?: string) {
   await openJob(page, jobTitle);
-  await tapButton(page, 'Start recording');
+  await pressButton(page, 'Start recording');
   await expect(page.getByRole('switch', { name: 'Spray' })).toBeVisible();
 }
 
@@ -34,7 +32,7 @@ export async function enterWeather(page: Page) {
 
 /** `photoNumber` is the one-based position that the photo takes. */
 export async function takePhoto(page: Page, photoNumber: number) {
-  await tapButton(page, 'Take a photo');
+  await pressButton(page, 'Take a photo');
   await expect(
     page.getByRole('button', { name: `Photo ${photoNumber}` }),
   ).toBeVisible();
@@ -44,7 +42,7 @@ export async function takePhoto(page: Page, photoNumber: number) {
 }
 
 export async function saveRecord(page: Page) {
-  await tapButton(page, 'Save and complete field');
+  await pressButton(page, 'Save and complete field');
   await expect(
     page.getByRole('heading', { name: 'Application record' }),
   ).toBeHidden();
