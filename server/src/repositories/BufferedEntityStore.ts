@@ -49,6 +49,7 @@ export class BufferedEntityStore implements EntityStore {
   private readonly idsByGroup = new Map<string, Set<string>>();
   private readonly loadedIds = new Set<string>();
   private readonly loadedGroups = new Set<string>();
+  private readonly issuedWrites: WriteId[] = [];
   private readonly nonce = randomBytes(6).toString('base64url');
 
   constructor(
@@ -58,8 +59,11 @@ export class BufferedEntityStore implements EntityStore {
     private lastWrite: WriteId,
   ) {}
 
-  /** The token of the operation's newest write, once this transaction commits. */
+  /** The token of the newest write so far. `flush` records it, even when a write hook adds rows after it. */
   getWriteToken(): string {
+    if (this.writes.size > 0) {
+      this.issuedWrites.push(this.lastWrite);
+    }
     return formatWriteToken(this.lastWrite);
   }
 
@@ -150,7 +154,7 @@ export class BufferedEntityStore implements EntityStore {
     }
     const { transaction, operationId, lastWrite } = this;
     await upsertEntities(transaction, operationId, [...this.writes.values()]);
-    await recordWrite(transaction, operationId, lastWrite);
+    await recordWrite(transaction, operationId, lastWrite, this.issuedWrites);
     return lastWrite.changeSequence;
   }
 

@@ -1,4 +1,5 @@
 import type { Operation } from '@swathline/domain';
+import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 
@@ -56,17 +57,22 @@ export function lockOperation(
   );
 }
 
+/** `write` becomes the operation's newest. `issuedWrites` are those of the same transaction that a response names. */
 export async function recordWrite(
   transaction: Database,
   operationId: string,
   write: WriteId,
+  issuedWrites: readonly WriteId[],
 ): Promise<void> {
+  const tokens = uniq([...issuedWrites, write].map(formatWriteToken));
   await transaction
     .with('inserted', query =>
-      query.insertInto('writes').values({
-        operation_id: operationId,
-        write_token: formatWriteToken(write),
-      }),
+      query.insertInto('writes').values(
+        tokens.map(token => ({
+          operation_id: operationId,
+          write_token: token,
+        })),
+      ),
     )
     .updateTable('operations')
     .set({ change_sequence: write.changeSequence, write_nonce: write.nonce })
