@@ -1,9 +1,17 @@
 const preset = require('@react-native/jest-preset');
 
-// These packages publish ES modules, Flow or JSX.
+// React Native publishes Flow. The picker reads a const before its declaration, which works only
+// after Babel's block scoping transform.
+const BABEL_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-native-picker',
+];
+
+// The others publish only ES modules.
 const TRANSFORMED_PACKAGES = [
-  'react-native[^/]*',
-  '@react-native[^/]*',
+  ...BABEL_PACKAGES,
+  '@react-native-vector-icons',
   '@react-navigation',
   '@noble',
   'clipper2-ts',
@@ -24,6 +32,10 @@ const createProject = platform => ({
   testMatch: ['**/*.test.tsx'],
   cacheDirectory: '<rootDir>/.cache/jest',
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setUpTests.ts'],
+  transform: {
+    [`node_modules/(${BABEL_PACKAGES.join('|')})/.+\\.js$`]: 'babel-jest',
+    '\\.(js|tsx?)$': '<rootDir>/test/native/support/esbuildTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
