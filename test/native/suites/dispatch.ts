@@ -181,6 +181,7 @@ describe('dispatch', () => {
     await renderDispatch();
     await pressControl('Products');
     await pressControl(/Azoxy 2SC/);
+    await expectTexts('Edit product', 'Usual rate');
     await pressControl('Delete product');
     await expectTexts('This is on an open job, so it cannot be deleted.');
     await enterText('Density, lb/gal', '9.5');

@@ -35,6 +35,7 @@ describe('records', () => {
     await pressBack('Close');
 
     await pressControl('Amend');
+    await expectTexts('Amend record');
     await enterText('Acres applied', '140');
     await pressControl('Review changes');
     await expectTexts('Azoxy 2SC total: 140.00 gal');

@@ -6,6 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { recordAssertedRoute } from './screenCoverage';
 
 type TextMatch = string | RegExp;
 
@@ -40,7 +41,10 @@ export async function enterText(label: TextMatch, text: string): Promise<void> {
 /** Waits until each text is on the visible screen. */
 export async function expectTexts(...texts: TextMatch[]): Promise<void> {
   for (const text of texts) {
-    await screen.findAllByText(text, {}, WAIT_OPTIONS);
+    await waitFor(
+      () => screen.getAllByText(text).forEach(recordAssertedRoute),
+      WAIT_OPTIONS,
+    );
   }
 }
 
