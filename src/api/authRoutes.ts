@@ -20,7 +20,7 @@ function requestSession(
   });
 }
 
-export function postLogin(api: HttpClient, body: LoginRequest) {
+export function postSignIn(api: HttpClient, body: LoginRequest) {
   return requestSession(api, '/auth/login', body);
 }
 
@@ -44,7 +44,7 @@ export async function postRequestReset(
   });
 }
 
-export async function postLogout(
+export async function postSignOut(
   api: HttpClient,
   signal?: AbortSignal,
 ): Promise<void> {

@@ -22,7 +22,7 @@ export const MIGRATIONS: readonly Migration[] = [
 ];
 
 /** `user_version` commits with the statements, so a kill cannot make a migration run twice. */
-export function runMigrations(
+export function applyMigrations(
   database: LocalDatabase,
   migrations: readonly Migration[],
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDevice } from '../../test/adapters';
 import { InMemoryServer } from '../../test/inMemoryServer';
-import { MIGRATIONS, runMigrations } from './migrations';
+import { MIGRATIONS, applyMigrations } from './migrations';
 import { openLocalDatabase } from './openLocalDatabase';
 import type { SqlExecutor } from './types';
 
@@ -46,11 +46,11 @@ describe('migrations', () => {
       ...MIGRATIONS,
       ["INSERT INTO drafts VALUES ('test', 'migrated', '{}')"],
     ];
-    await runMigrations(database, migrations);
-    await runMigrations(database, migrations);
+    await applyMigrations(database, migrations);
+    await applyMigrations(database, migrations);
 
     expect(await listKeys(database)).toEqual(['migrated']);
-    await expect(runMigrations(database, MIGRATIONS)).rejects.toThrow(
+    await expect(applyMigrations(database, MIGRATIONS)).rejects.toThrow(
       'exceeds the supported version',
     );
   });

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import type { CoreDeviceAdapters, SqlDatabase, SqlValue } from '../device';
 import { createEmitter } from '../device/createEmitter';
 import { executeTransaction } from './executeTransaction';
-import { MIGRATIONS, runMigrations } from './migrations';
+import { MIGRATIONS, applyMigrations } from './migrations';
 import type { ChangeTopic, LocalDatabase } from './types';
 
 type DatabaseAdapters = Pick<
@@ -66,7 +66,7 @@ export async function openLocalDatabase(
     await database.execute('PRAGMA synchronous = FULL');
     // op-sqlite sets no temporary directory, and on Android SQLite's default ones are not writable.
     await database.execute('PRAGMA temp_store = MEMORY');
-    await runMigrations(database, migrations);
+    await applyMigrations(database, migrations);
     return database;
   } catch (error) {
     await database.close();

@@ -2,8 +2,8 @@ import { identitySchema } from '@swathline/domain';
 import { expect, test } from 'vitest';
 import {
   postAcceptInvite,
-  postLogin,
-  postLogout,
+  postSignIn,
+  postSignOut,
   postRequestReset,
   postResetPassword,
 } from '../../src/api/authRoutes';
@@ -26,7 +26,7 @@ export function defineAuthContract({
   test('sign-in needs an accepted invitation, whose token works once', async () => {
     const api = createClient();
     const login = { email: generateEmail(), password: generatePassword() };
-    await expect(postLogin(api, login)).rejects.toMatchObject({
+    await expect(postSignIn(api, login)).rejects.toMatchObject({
       httpStatus: 403,
       message: 'Ask your office for an invitation.',
     });
@@ -35,7 +35,7 @@ export function defineAuthContract({
       token: await getServer().inviteMember(login.email, 'driver'),
       password: login.password,
     };
-    await expect(postLogin(api, login)).rejects.toMatchObject({
+    await expect(postSignIn(api, login)).rejects.toMatchObject({
       code: 'invitation_pending',
     });
     await postAcceptInvite(api, acceptance);
@@ -43,10 +43,10 @@ export function defineAuthContract({
       code: 'link_expired',
     });
     await expect(
-      postLogin(api, { ...login, password: generatePassword() }),
+      postSignIn(api, { ...login, password: generatePassword() }),
     ).rejects.toMatchObject({ code: 'invalid_credentials' });
 
-    const { token } = await postLogin(api, login);
+    const { token } = await postSignIn(api, login);
     expect(await getIdentity(createClient(token))).toMatchObject({
       member: { role: 'driver' },
       operation: { name: 'Prairie Air Service' },
@@ -67,7 +67,7 @@ export function defineAuthContract({
       code: 'session_invalid',
     });
 
-    await postLogout(createClient(session.token));
+    await postSignOut(createClient(session.token));
     await expect(
       getIdentity(createClient(session.token)),
     ).rejects.toMatchObject({ code: 'session_invalid' });

@@ -1,5 +1,5 @@
 import { Mutex, noop } from 'es-toolkit';
-import { postLogout } from '../../api/authRoutes';
+import { postSignOut } from '../../api/authRoutes';
 import { hasServerErrorCode, isApiError } from '../../api/errors';
 import { createHttpClient } from '../../api/httpClient';
 import type { CoreDeviceAdapters } from '../../device';
@@ -52,7 +52,7 @@ export class TokenRevoker {
   private async revokeStoredTokens(): Promise<void> {
     for (const token of await this.readTokens()) {
       try {
-        await postLogout(
+        await postSignOut(
           createHttpClient(this.adapters, { getToken: () => token }),
           this.controller.signal,
         );
