@@ -48,7 +48,9 @@ async function recordFixes({ context, device, simulation }: Actor) {
       timestampMs: startAt + fixes.length * 1000,
     });
     await recording.flushPoints();
+    // Past the duration limit the fix is dropped, although the flush can still store earlier ones.
     fix.isConfirmed =
+      recording.getRemainingMs() > 0 &&
       recording.store.getState().storedPointCount > storedPointCount;
   }
 }
