@@ -250,7 +250,7 @@ test('obstacles follow fields and newer files, and leave hazards unchanged', asy
   await runImportCommand('import-obstacles', januaryFile);
   expect(await listObstacles()).toEqual(['31-000001 300 2027-01-19']);
 
-  await api.push(
+  const { lastWrite } = await api.push(
     buildFieldItem({ boundary: buildBoundary(40, [-98, 41]) }),
     buildItem(
       'field',
@@ -263,6 +263,8 @@ test('obstacles follow fields and newer files, and leave hazards unchanged', asy
     '31-000002 400 2027-01-19',
     '31-000004 600 2027-01-19',
   ]);
+  // The obstacle rows follow `lastWrite` in its transaction; the token must still be known.
+  expect((await api.requestPull({ lastWrite })).outcome).toBe(200);
 
   const marchFile = buildObstacleDat('03/16/27', [
     ['31-000001', '40 31 00.00N 098 30 00.00W', 350],
