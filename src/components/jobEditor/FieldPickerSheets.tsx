@@ -21,8 +21,9 @@ interface FieldPickerSheetProps {
 
 export function FieldSearchSheet({
   jobFields,
+  onDraw,
   onDismiss,
-}: FieldPickerSheetProps) {
+}: FieldPickerSheetProps & { onDraw(): void }) {
   const { query, setSearchText, loadNextPage } = useFieldSearch();
   return (
     <SearchPickerSheet
@@ -38,6 +39,8 @@ export function FieldSearchSheet({
       selectedKeys={jobFields.fieldIds}
       onSearch={setSearchText}
       onSelect={field => jobFields.toggleField(field.id)}
+      createLabel={query.data?.length === 0 ? 'Draw a new field' : undefined}
+      onCreate={onDraw}
       onEndReached={loadNextPage}
       onDismiss={onDismiss}
     />

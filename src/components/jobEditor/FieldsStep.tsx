@@ -33,6 +33,11 @@ export function FieldsStep({ form, jobFields }: FieldsStepProps) {
   const { errors } = useFormState({ control: form.control, name: 'fieldIds' });
   const [picker, setPicker] = useState<'search' | 'map'>();
   const PickerSheet = picker === 'map' ? FieldMapSheet : FieldSearchSheet;
+  const drawField = () =>
+    navigation.navigate('FieldEditor', {
+      returnTo: 'JobEditor',
+      customer: form.getValues('customer'),
+    });
   return (
     <FormStep
       number={1}
@@ -62,18 +67,14 @@ export function FieldsStep({ form, jobFields }: FieldsStepProps) {
           icon="vector-polygon"
           label="Draw"
           accessibilityLabel="Draw a new field"
-          onPress={() =>
-            navigation.navigate('FieldEditor', {
-              returnTo: 'JobEditor',
-              customer: form.getValues('customer'),
-            })
-          }
+          onPress={drawField}
         />
       </EqualColumns>
       <InputMessage error={errors.fieldIds?.message} />
       {picker && (
         <PickerSheet
           jobFields={jobFields}
+          onDraw={drawField}
           onDismiss={() => setPicker(undefined)}
         />
       )}

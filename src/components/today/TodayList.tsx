@@ -18,6 +18,7 @@ import { AppText, Button, CardList, DaySwitcher } from '../ui';
 import { DayStats } from './DayStats';
 import type { TodayRow } from './listTodayRows';
 import { NextLoadsCard } from './NextLoadsCard';
+import { ProfileSetupButton } from './ProfileSetupButton';
 import { NO_JOBS_TEXT, TodayEmptyState } from './TodayEmptyState';
 import { TodayJobCard } from './TodayJobCard';
 
@@ -74,6 +75,7 @@ function ListHeader({ rows }: Pick<TodayListProps, 'rows'>) {
       )}
       {isDriver && <PositionSharingSwitch />}
       {hasRows && <OfflineReadiness />}
+      <ProfileSetupButton />
       {hasRows && dayRows.length === 0 && (
         <AppText color="muted" align="center">
           {NO_JOBS_TEXT}
