@@ -7,6 +7,7 @@ import {
 } from '@swathline/domain';
 import { chunk } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useLocale } from '../../hooks/useLocale';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -104,6 +105,7 @@ export function WindSheet({ wind, onClose }: WindSheetProps) {
                   directionText === String(bearingDeg) ? 'filled' : 'outlined'
                 }
                 label={getCompassPoint(bearingDeg)}
+                style={styles.compassButton}
                 accessibilityLabel={`From ${getCompassPoint(bearingDeg)}`}
                 onPress={() =>
                   setValue('windDir', String(bearingDeg), {
@@ -121,3 +123,5 @@ export function WindSheet({ wind, onClose }: WindSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ compassButton: { paddingHorizontal: 0 } });

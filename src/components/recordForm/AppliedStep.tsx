@@ -1,9 +1,13 @@
 import { formatAcres, type RecordPrefill } from '@swathline/domain';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, FormNumberInput, FormStep, FormSwitch, Row } from '../ui';
 import { AppliedProducts } from './AppliedProducts';
 import { RecordTimeInputs } from './RecordTimeInputs';
 import type { RecordForm } from './useRecordForm';
+
+/** At 100 % text size. With less room, the inputs move under the thumbnail. */
+const MIN_INPUTS_WIDTH = 120;
 
 interface AppliedStepProps {
   form: RecordForm;
@@ -20,12 +24,13 @@ export function AppliedStep({
   note,
 }: AppliedStepProps) {
   const { acresApplied, subject } = prefill;
+  const flexBasis = MIN_INPUTS_WIDTH * useWindowDimensions().fontScale;
   return (
     <FormStep number={1} title="Applied" note={note}>
       <RecordTimeInputs form={form} />
-      <Row gap="gap" align="flex-start">
+      <Row canWrap gap="gap" align="flex-start">
         {thumbnail}
-        <Column isFlexible gap="none">
+        <Column isFlexible gap="none" style={{ flexBasis }}>
           <FormNumberInput
             control={form.control}
             name="acresApplied"

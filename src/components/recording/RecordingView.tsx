@@ -21,12 +21,15 @@ const MIN_TOGGLE_HEIGHT = 72;
 const MAX_TOGGLE_HEIGHT = 240;
 /** In portrait, the toggle gets half of the window's height above this. */
 const RESERVED_HEIGHT = 440;
+/** Above this, the stats follow the toggle, because they would push it out of the panel's viewport. */
+const MAX_STATS_FIRST_FONT_SCALE = 1.3;
 
 /** The controls sit under the map, or beside it in landscape. A rotation keeps the map mounted. */
 export function RecordingView({ recording }: { recording: Recording }) {
   const { prefill, track } = recording.draft;
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
+  const areStatsFirst = fontScale <= MAX_STATS_FIRST_FONT_SCALE;
   const isInterrupted = useIsInterrupted(recording);
   const swathText = track.swathWidthFt
     ? `${formatNumber(track.swathWidthFt, 1, 0)} ft swath`
@@ -54,7 +57,7 @@ export function RecordingView({ recording }: { recording: Recording }) {
         </SafeAreaOverride>
         <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
           <ScrollView contentContainerStyle={styles.controls}>
-            <RecordingStats recording={recording} />
+            {areStatsFirst && <RecordingStats recording={recording} />}
             <SprayToggle
               recording={recording}
               minHeight={clamp(
@@ -64,6 +67,7 @@ export function RecordingView({ recording }: { recording: Recording }) {
               )}
             />
             <GpsStatusLine recording={recording} />
+            {!areStatsFirst && <RecordingStats recording={recording} />}
           </ScrollView>
           <RecordingFooter draft={recording.draft} />
         </View>

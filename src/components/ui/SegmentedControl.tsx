@@ -28,6 +28,8 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // Above these scales, words break on a 320 px screen.
+  const maxFontScale = options.length > 3 ? 1.15 : 1.4;
   return (
     <View
       role="radiogroup"
@@ -51,7 +53,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'onTone' : 'secondary'}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../AppText';
-import { Column, Row } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 import { Card } from './Card';
 import { NumberBadge } from './NumberBadge';
 
@@ -17,16 +17,16 @@ export function FormStep({ number, title, note, children }: FormStepProps) {
     <Card>
       <Row>
         <NumberBadge number={number} />
-        <Column isFlexible>
+        <Row isFlexible canWrap justify="space-between">
           <AppText role="heading" variant="bodyStrong">
             {title}
           </AppText>
-        </Column>
-        {note ? (
-          <AppText variant="detail" color="muted">
-            {note}
-          </AppText>
-        ) : null}
+          {note ? (
+            <AppText variant="detail" color="muted">
+              {note}
+            </AppText>
+          ) : null}
+        </Row>
       </Row>
       {children}
     </Card>

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING, type Tone } from '../../../theme';
 import { AppText } from '../AppText';
 import { Column, Row } from '../layout/Stack';
 import { PressableSurface } from '../PressableSurface';
 import { Card } from './Card';
+
+/** At 100 % text size. With less room, the badge or the trailing control moves to its own line. */
+const MIN_TITLE_WIDTH = 60;
+const MIN_CONTENT_WIDTH = 110;
 
 interface ListCardContentProps {
   title: string;
@@ -46,13 +50,15 @@ export function ListCard({
   ...contentProps
 }: ListCardProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const mainStyle = [styles.main, { flexBasis: MIN_CONTENT_WIDTH * fontScale }];
   const content = <ListCardContent {...contentProps} />;
   return (
     <Card
       tone={tone}
       style={[styles.card, (isSelected || isChecked) && styles.selected]}
     >
-      <Row gap="none">
+      <Row canWrap gap="none" justify="flex-end">
         {onPress ? (
           <PressableSurface
             role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -60,12 +66,12 @@ export function ListCard({
             aria-label={accessibilityLabel}
             onPress={onPress}
             onLongPress={onLongPress}
-            style={styles.main}
+            style={mainStyle}
           >
             {content}
           </PressableSurface>
         ) : (
-          <View style={styles.main}>{content}</View>
+          <View style={mainStyle}>{content}</View>
         )}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </Row>
@@ -83,12 +89,17 @@ function ListCardContent({
   meta,
 }: ListCardContentProps) {
   const styles = useStyles();
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   return (
     <>
       {leading}
       <Column isFlexible style={styles.lines}>
-        <Row align="flex-start">
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+        <Row canWrap align="flex-start" style={styles.wrappingLine}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={[styles.title, { flexBasis }]}
+          >
             {title}
           </AppText>
           {badge}
@@ -99,7 +110,7 @@ function ListCardContent({
           </AppText>
         ) : null}
         {caption || meta ? (
-          <Row canWrap style={styles.captionLine}>
+          <Row canWrap style={styles.wrappingLine}>
             <AppText
               variant="caption"
               color="muted"
@@ -120,7 +131,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0, padding: 0, borderRadius: RADIUS.card },
   selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,
@@ -129,8 +141,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.card - 1,
   },
   lines: { gap: 2 },
-  title: { flex: 1 },
-  captionLine: { rowGap: 2 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  wrappingLine: { rowGap: 2 },
   caption: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
   trailing: {
     maxWidth: '55%',

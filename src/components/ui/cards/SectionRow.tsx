@@ -1,11 +1,14 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZES, SPACING, type ColorName } from '../../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../layout/Stack';
 import { PressableSurface } from '../PressableSurface';
+
+/** At 100 % text size. With less room, the value moves under the label. */
+const MIN_LABEL_WIDTH = 80;
 
 const VALUE_APPEARANCE = {
   strong: { variant: 'bodyStrong', color: 'text' },
@@ -85,34 +88,37 @@ export function SectionRowContent({
   valueDetail,
   badge,
 }: SectionRowContentProps) {
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
     <>
       {icon ? <Icon name={icon} size={22} color={iconColor} /> : leading}
-      <Column isFlexible gap="none">
-        <AppText
-          variant={labelColor || leading ? 'bodyStrong' : 'body'}
-          color={labelColor}
-        >
-          {label}
-        </AppText>
-        {detail ? (
-          <AppText variant="detail" color="muted">
-            {detail}
+      <View style={styles.texts}>
+        <Column gap="none" style={[styles.labels, { flexBasis }]}>
+          <AppText
+            variant={labelColor || leading ? 'bodyStrong' : 'body'}
+            color={labelColor}
+          >
+            {label}
           </AppText>
-        ) : null}
-      </Column>
-      {value || valueDetail ? (
-        <View style={styles.values}>
-          <AppText {...VALUE_APPEARANCE[valueEmphasis]} align="right">
-            {value}
-          </AppText>
-          {valueDetail ? (
-            <AppText variant="caption" color="muted" align="right">
-              {valueDetail}
+          {detail ? (
+            <AppText variant="detail" color="muted">
+              {detail}
             </AppText>
           ) : null}
-        </View>
-      ) : null}
+        </Column>
+        {value || valueDetail ? (
+          <View style={styles.values}>
+            <AppText {...VALUE_APPEARANCE[valueEmphasis]} align="right">
+              {value}
+            </AppText>
+            {valueDetail ? (
+              <AppText variant="caption" color="muted" align="right">
+                {valueDetail}
+              </AppText>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
       {badge}
     </>
   );
@@ -133,6 +139,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.input,
   },
-  values: { maxWidth: '58%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.gap,
+  },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  values: { maxWidth: '66%' },
   trailing: { maxWidth: '50%', paddingVertical: SPACING.xs },
 });

@@ -79,6 +79,8 @@ export function CardList<Item>({
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       windowSize={9}
+      // Without a row to focus, a hardware keyboard cannot scroll the empty state.
+      tabIndex={items.length === 0 ? 0 : undefined}
       refreshControl={
         onRefresh && (
           <RefreshControl

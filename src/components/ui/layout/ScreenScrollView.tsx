@@ -46,6 +46,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       contentContainerStyle={styles.container}

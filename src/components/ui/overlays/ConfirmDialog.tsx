@@ -33,7 +33,7 @@ export function ConfirmDialog({
       placement="center"
       onDismiss={() => onClose(false)}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {icon && <IconDisc icon={icon} tone={tone} size={48} />}
         <AppText role="heading" variant="heading">
           {title}

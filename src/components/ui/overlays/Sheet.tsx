@@ -49,6 +49,7 @@ export function Sheet({
       </Row>
       {isScrollable ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
