@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './test/e2e/support/findChromium';
 import { VIEWPORTS } from './test/e2e/support/viewports';
 
@@ -7,7 +8,8 @@ export default defineConfig({
   globalSetup: './test/e2e/support/buildHarness.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Each worker holds a server's connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
