@@ -5,7 +5,10 @@ import {
 } from '../../../src/repositories/recordDraftRepository';
 import { discardRecordDraft } from '../../../src/usecases/discardRecordDraft';
 import { importPhoto } from '../../../src/usecases/importPhoto';
-import { openRecordDraft } from '../../../src/usecases/openRecordDraft';
+import {
+  openRecordDraft,
+  type OpenedRecordDraft,
+} from '../../../src/usecases/openRecordDraft';
 import { saveRecord } from '../../../src/usecases/saveRecord';
 import { startRecording } from '../../../src/usecases/startRecording';
 import { TEST_PHOTO_BYTES } from '../../adapters/workflows';
@@ -71,17 +74,24 @@ async function takePhotos({ context, device, random, simulation }: Actor) {
   return photos;
 }
 
-/** Finishes the oldest draft, or else completes `assignedField` without a track. */
-async function completeRecord(
-  actor: Actor,
+/** Opens the oldest draft, or else a form for `assignedField` without a track. */
+async function openForm(
+  { context }: Actor,
   assignedField: JobFieldKey | undefined,
-): Promise<Intent[]> {
-  const { context, random } = actor;
+): Promise<OpenedRecordDraft> {
   const [target = assignedField] = await listRecordDrafts(context.database);
   const opened = target && (await openRecordDraft(context, target));
   if (!opened) {
     throw new Error('no draft or assigned field to complete');
   }
+  return opened;
+}
+
+async function completeRecord(
+  actor: Actor,
+  opened: OpenedRecordDraft,
+): Promise<Intent[]> {
+  const { context, random } = actor;
   const isPartial = random.drawBoolean(0.3);
   const form = submitRecordForm(opened, {
     isPartial,
@@ -154,11 +164,17 @@ export const RECORDING_ACTIONS: ActionTable = {
         ? drawAssignedField(actor)
         : undefined;
       const intents: Intent[] = [];
-      const run = async () =>
-        intents.push(...(await completeRecord(actor, assignedField)));
-      return assignedField || hasDraft(actor)
-        ? { isFieldWork: true, intents, run }
-        : undefined;
+      const action = {
+        // Work begins with a draft. A new form is refused for a field that a restore has lost.
+        isFieldWork: hasDraft(actor),
+        intents,
+        async run() {
+          const opened = await openForm(actor, assignedField);
+          action.isFieldWork = true;
+          intents.push(...(await completeRecord(actor, opened)));
+        },
+      };
+      return assignedField || action.isFieldWork ? action : undefined;
     },
   },
 };
