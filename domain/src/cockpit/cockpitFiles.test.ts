@@ -1,6 +1,6 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import { parseZip } from 'shpjs';
 import { expect, it } from 'vitest';
@@ -84,9 +84,9 @@ function getElementTexts(xml: string, tagName: string) {
 }
 
 it('writeFieldsShapefileZip keeps holes and UTF-8 names, and writes each row once', async () => {
-  expect(
-    await parseZip(Buffer.from(writeFieldsShapefileZip(CONTENT))),
-  ).toMatchObject([
+  // parseZip returns the layers in the order in which their inflation ends.
+  const layers = await parseZip(Buffer.from(writeFieldsShapefileZip(CONTENT)));
+  expect(sortBy([layers].flat(), ['fileName'])).toMatchObject([
     {
       fileName: 'boundaries',
       features: [
