@@ -10,6 +10,7 @@ import { runDeterministically } from './environment/runDeterministically';
 import { SeededRandom } from './environment/SeededRandom';
 import type { SimulatedDevice } from './environment/SimulatedDevice';
 import type { SimulationServer } from './environment/SimulationServer';
+import { DiskFullError } from './faults/deviceFaults';
 import {
   drawFaultSet,
   endDueFaults,
@@ -68,7 +69,8 @@ async function setUpCrew(simulation: Simulation): Promise<void> {
 
 function checkDevice(simulation: Simulation, device: SimulatedDevice): void {
   for (const { message, cause } of device.system.loggedErrors.splice(0)) {
-    if (!device.hasFailedWrite) {
+    // A pull reports its failed write only after its prefetched page arrives, which can be steps later.
+    if (!device.hasFailedWrite && !(cause instanceof DiskFullError)) {
       throw new Error(`${device.name} logged "${message}"`, { cause });
     }
   }

@@ -5,6 +5,8 @@ import { signInReplica } from '../crew';
 import { getUploadedRowId } from '../environment/SimulatedNetwork';
 import type { FaultTable, FaultTarget } from './types';
 
+export class DiskFullError extends Error {}
+
 /** Lets a random number of disk writes pass, and runs `onWrite` before each later one. */
 function interceptLaterWrites(
   { device, simulation }: FaultTarget,
@@ -73,7 +75,7 @@ export const DEVICE_FAULTS: FaultTable = {
         countOnce();
         target.device.interruptionCount += 1;
         target.device.hasFailedWrite = true;
-        throw new Error('database or disk is full');
+        throw new DiskFullError('database or disk is full');
       });
     },
   },
