@@ -10,7 +10,8 @@ import { writeCsvHeader, writeCsvRecords } from '../reports/recordCsv';
 import { findEntity } from '../repositories/entities';
 import { findJobRecords, findRecordIds } from '../repositories/records';
 
-const BATCH_RECORD_COUNT = 100;
+// A batch of 100 parsed records survives into V8's old generation, which more than doubles the memory growth.
+const BATCH_RECORD_COUNT = 25;
 
 export async function findSelectedRecordIds(
   database: Database,
